@@ -28,7 +28,8 @@ export const loadBackup = onCall(CALLABLE_OPTIONS, async (request) => {
 export const deleteAccount = onCall(CALLABLE_OPTIONS, async (request) => {
   const userId = getUserId(request);
   await verifyActiveUser(request, { allowDeleted: true });
-  // The user goes first, so that no other device can save the document again after its deletion.
+  await deleteBackup(userId);
   await deleteUser(userId);
+  // Another device may have saved between the two steps above.
   await deleteBackup(userId);
 });
