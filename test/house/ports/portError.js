@@ -1,0 +1,1 @@
+export const createPortError = (code) => Object.assign(new Error(`The simulated port failed with ${code}.`), { code });
