@@ -7,7 +7,7 @@ export function createClockPort(nativeClock) {
   function advanceTimer(timer) {
     timer.elapsedMs += nativeIntervalMs;
     if (timer.elapsedMs < timer.intervalMs) return;
-    timer.elapsedMs = 0;
+    timer.elapsedMs -= timer.intervalMs;
     timer.onTick();
   }
 
