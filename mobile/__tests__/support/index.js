@@ -1,0 +1,14 @@
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+
+import { AppProviders } from '../../src/contexts/AppProviders';
+import { createScriptedDevice } from './scriptedDevice';
+
+export * from './builders';
+export { createScriptedDevice };
+
+export function renderWithDevice(element, device = createScriptedDevice()) {
+  return renderAsync(element, { wrapper: ({ children }) => <AppProviders device={device}>{children}</AppProviders> });
+}
+
+export const pressControl = (role, name) => fireEventAsync.press(screen.getByRole(role, { name }));
+export const pressButton = (name) => pressControl('button', name);
