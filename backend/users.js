@@ -2,7 +2,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
 const USER_NOT_FOUND = 'auth/user-not-found';
-const INACTIVE_USER_CODES = [USER_NOT_FOUND, 'auth/user-disabled', 'auth/id-token-revoked', 'auth/id-token-expired'];
+const REFUSED_TOKEN_CODES = [
+  USER_NOT_FOUND,
+  'auth/user-disabled',
+  'auth/id-token-revoked',
+  'auth/id-token-expired',
+  'auth/argument-error',
+];
 
 /** Returns the uid of the ID token in the Authorization header, whose signature onCall has verified. */
 export function getUserId(request) {
@@ -16,7 +22,7 @@ export async function verifyActiveUser(request, { allowDeleted = false } = {}) {
     await getAuth().verifyIdToken(request.auth.rawToken, /* checkRevoked */ true);
   } catch (error) {
     if (allowDeleted && error.code === USER_NOT_FOUND) return;
-    if (!INACTIVE_USER_CODES.includes(error.code)) throw error;
+    if (!REFUSED_TOKEN_CODES.includes(error.code)) throw error;
     throw new HttpsError('unauthenticated', `The ID token was refused (${error.code}).`);
   }
 }

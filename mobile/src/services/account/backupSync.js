@@ -31,7 +31,8 @@ export function startBackupSync({ device, storage, getApi, initialRecord, onStat
   async function restoreBackup(stored) {
     const baseSettings = isEqual(stored.settings, record.sentSettings) ? record.sentSettings : record.baseSettings;
     await importBackup(stored, { baseSettings });
-    await updateRecord({ baseSettings: stored.settings });
+    // Settings with updatedAt 0 are another device's defaults, which the import ignores.
+    if (stored.settings.updatedAt > 0) await updateRecord({ baseSettings: stored.settings });
   }
 
   // Every sync loads and restores before it saves, so a failed load can never be followed by a save.
