@@ -57,6 +57,7 @@ export function createCapture(context, options = {}) {
   const controls = {
     stopCalls,
     isActive: () => active !== null,
+    hasMusic: () => active !== null && isDelivering && !isSilent && !isBlocked,
     pressVolumeKey: (direction) => notifyListener('onVolumeKey', direction),
     setSilent(shouldBeSilent) {
       isSilent = shouldBeSilent;

@@ -57,6 +57,9 @@ export function createOutput({ scheduler, random, systemClock }, initialOptions)
     /** Delays all later frames, as a sound server's underrun does. The timestamps show the step. */
     insertDelay: (durationMs) => stream.insertDelay(durationMs),
     setInterrupted: (isInterrupted) => state.setState({ isInterrupted }),
+    setHasTimestamps(hasTimestamps) {
+      options.hasTimestamps = hasTimestamps;
+    },
     setAvailable(shouldBeAvailable) {
       isAvailable = shouldBeAvailable;
       if (!isAvailable) reset();

@@ -38,7 +38,7 @@ export function openOutputStream({ scheduler, random, systemClock, converterCloc
 
   function consumeBlock() {
     if (isStopped) return;
-    if (options.hasTimestamps) updateTimestamp();
+    updateTimestamp();
     const frameCount = random.getInteger(minBlockFrames, maxBlockFrames);
     const pcm = blockPcm.subarray(0, 2 * frameCount);
     pcmRing.read(consumedFrames, pcm);
@@ -67,7 +67,7 @@ export function openOutputStream({ scheduler, random, systemClock, converterCloc
     sampleRate,
     write,
     setGain: (gain, rampMs) => pcmRing.rampGain(gain, consumedFrames, toFrameCount(rampMs)),
-    readTimestamp: () => timestamp,
+    readTimestamp: () => (options.hasTimestamps ? timestamp : null),
     getLeadMs: () => bufferMs + reportedLatencyMs + (maxBlockFrames * 1000) / sampleRate,
     getReportedLatencyMs: () => reportedLatencyMs,
     // What has already left for a Bluetooth speaker still sounds.

@@ -72,7 +72,7 @@ export function createMachine({ scheduler, random, network, name, getHouseSound 
     sleep,
     stall: (durationMs) => thread.stall(durationMs),
     kill: () => thread.kill(),
-    isRunning: () => thread !== null && thread.isAlive() && !thread.isSuspended(),
+    isRunning: () => thread !== null && thread.isAlive() && !thread.isBlocked(),
     clock: { toLocalUs: systemClock.toLocalUs, toTrueUs: systemClock.toTrueUs },
     stepWallClock: systemClock.stepWallClock,
     getEndpoint: wifi.getEndpoint,

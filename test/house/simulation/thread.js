@@ -49,6 +49,7 @@ export function createThread(scheduler) {
     kill,
     addExitListener: (listener) => exitListeners.push(listener),
     isAlive: () => isAlive,
+    isBlocked,
     isSuspended: () => isSuspended,
     /** Wraps an async port method. A dead process's call has no effect and never settles. */
     guardCall:

@@ -40,3 +40,12 @@ export function assertSteady(sound, { maxSpreadUs = IN_SYNC_US } = {}) {
   assertNoClicks(sound);
   if (entries.length > 1) assertAtMost(sound.spreadUs.max, maxSpreadUs, 'spreadUs.max');
 }
+
+/** The room never fell silent or dipped. A crossfade to a larger buffer is no dropout. */
+export function assertNoDropouts(roomSound) {
+  assert.deepEqual(
+    roomSound.events.filter((event) => event.kind !== 'jump'),
+    [],
+  );
+  assertAtLeast(roomSound.playingShare, 0.9, 'playingShare');
+}
