@@ -11,7 +11,9 @@ const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 function createNodeTestCommand(patterns, flags = []) {
   const files = globSync(patterns, { cwd: ROOT_DIRECTORY, ignore: '**/node_modules/**' }).sort();
-  return [process.execPath, '--test', '--test-reporter=spec', ...flags, ...files];
+  // mobile/ cannot declare itself a module, because Expo's config files are CommonJS.
+  const nodeFlags = ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON', '--test', '--test-reporter=spec'];
+  return [process.execPath, ...nodeFlags, ...flags, ...files];
 }
 
 const requireProgram = (program, label) => ({ label, find: () => which.sync(program, { nothrow: true }) });
