@@ -1,0 +1,17 @@
+import { LayerHost } from '@roomchoir/mobile/src/components/ui/Layer.js';
+import { LanguageProvider } from '@roomchoir/mobile/src/contexts/LanguageContext.js';
+import { ThemeProvider } from '@roomchoir/mobile/src/contexts/ThemeContext.js';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+/** What the app's UI kit needs outside the app. The dev controls are in English only. */
+export function DevProviders({ theme, children }) {
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider preference={theme}>
+        <LanguageProvider language="en">
+          <LayerHost>{children}</LayerHost>
+        </LanguageProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,121 @@
+import { createSocket } from 'node:dgram';
+
+import { WebSocketServer } from 'ws';
+import { z } from 'zod';
+
+import { LOOPBACK_ADDRESS } from './loopback.mjs';
+import { decodeRelayFrame, encodeRelayFrame, FRAME_HEADER_BYTES } from './relayFrame.mjs';
+
+/** A 1,500-byte Wi-Fi frame less the IPv4 and UDP headers. */
+const MAX_DATAGRAM_BYTES = 1472;
+/** Holds about half a second of audio, for when this process is descheduled. */
+const RECEIVE_BUFFER_BYTES = 256 * 1024;
+/** WebSocket close codes, RFC 6455 section 7.4.1. */
+const CLOSE_INVALID_PAYLOAD = 1007;
+const CLOSE_INTERNAL_ERROR = 1011;
+
+const servicesSchema = z.array(
+  z.object({
+    name: z.string(),
+    type: z.string(),
+    port: z.number().int().min(1).max(65535),
+    txt: z.record(z.string(), z.string()),
+  }),
+);
+
+/** Gives `client` a real UDP socket that exchanges datagrams only with the other ports of its house. */
+function attachUdpClient(client, house) {
+  const socket = createSocket({ type: 'udp4', recvBufferSize: RECEIVE_BUFFER_BYTES });
+  let ownPort;
+
+  socket.on('message', (payload, sender) => {
+    if (sender.address !== LOOPBACK_ADDRESS || !house.ports.has(sender.port)) return;
+    client.send(encodeRelayFrame(sender.port, payload));
+  });
+  socket.on('error', (error) => client.close(CLOSE_INTERNAL_ERROR, error.code));
+  socket.bind(0, LOOPBACK_ADDRESS, () => {
+    ownPort = socket.address().port;
+    house.ports.add(ownPort);
+    client.send(JSON.stringify({ port: ownPort }));
+  });
+
+  client.on('message', (frame, isBinary) => {
+    if (!isBinary || frame.length < FRAME_HEADER_BYTES) {
+      client.close(CLOSE_INVALID_PAYLOAD, 'Expected a binary frame: a uint16 port, then the payload.');
+      return;
+    }
+    const { port, payload } = decodeRelayFrame(frame);
+    if (house.ports.has(port)) socket.send(payload, port, LOOPBACK_ADDRESS);
+  });
+  client.on('close', () => {
+    house.ports.delete(ownPort);
+    socket.close();
+  });
+}
+
+function broadcastServices(house) {
+  const message = JSON.stringify([...house.servicesByClient.values(), house.admittedServices].flat());
+  for (const client of house.servicesByClient.keys()) client.send(message);
+}
+
+/** Replaces mDNS: each client sends the list of services that it publishes, and receives the whole house's list. */
+function attachDiscoveryClient(client, house) {
+  house.servicesByClient.set(client, []);
+  broadcastServices(house);
+
+  client.on('message', (message) => {
+    try {
+      house.servicesByClient.set(client, servicesSchema.parse(JSON.parse(message)));
+    } catch {
+      client.close(CLOSE_INVALID_PAYLOAD, 'Expected a JSON array of { name, type, port, txt }.');
+      return;
+    }
+    broadcastServices(house);
+  });
+  client.on('close', () => {
+    house.servicesByClient.delete(client);
+    broadcastServices(house);
+  });
+}
+
+const CLIENT_HANDLERS = new Map([
+  ['/relay/udp', attachUdpClient],
+  ['/relay/discovery', attachDiscoveryClient],
+]);
+
+/** The Wi-Fi of the dev pages. Clients with the same `house` query parameter share a network. */
+export function createRelay() {
+  const server = new WebSocketServer({ noServer: true, maxPayload: FRAME_HEADER_BYTES + MAX_DATAGRAM_BYTES });
+  const houses = new Map();
+
+  function getHouse(houseId) {
+    if (!houses.has(houseId)) {
+      houses.set(houseId, { ports: new Set(), servicesByClient: new Map(), admittedServices: [] });
+    }
+    return houses.get(houseId);
+  }
+
+  const isRelayUrl = (url) => CLIENT_HANDLERS.has(url.pathname) && url.searchParams.has('house');
+
+  function handleUpgrade(url, request, socket, head) {
+    server.handleUpgrade(request, socket, head, (client) => {
+      client.on('error', (error) => console.warn(`Relay: closed a client of ${url.pathname}: ${error.message}`));
+      CLIENT_HANDLERS.get(url.pathname)(client, getHouse(url.searchParams.get('house')));
+    });
+  }
+
+  /** Adds a device of another process, listening on 127.0.0.1:`port`, to a house. Pages cannot call this. */
+  function admitDevice(houseId, { id, port }) {
+    const house = getHouse(houseId);
+    house.ports.add(port);
+    house.admittedServices.push({ name: id, type: '_roomchoir._udp', port, txt: { id } });
+    broadcastServices(house);
+  }
+
+  function close() {
+    for (const client of server.clients) client.terminate();
+    server.close();
+  }
+
+  return { isRelayUrl, handleUpgrade, admitDevice, close };
+}
