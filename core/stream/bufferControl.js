@@ -51,6 +51,10 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
 
   const isUnrecoverable = (roomId, nowUs) => nowUs < (unrecoverableUntilUs.get(roomId) ?? -Infinity);
 
+  /** During a ramp the buffer is still above its target. */
+  const isTooSmall = (neededMs, nowUs) =>
+    Math.max(targetMs, timeline.getBufferUs(nowUs) / 1000) - neededMs < MIN_SPARE_MS;
+
   /** Raises the target for the slowest output, and returns the lowest buffer that this output allows. */
   function coverSlowestOutput(rooms) {
     const slowest = rooms.reduce((room, other) => (other.status.leadMs > room.status.leadMs ? other : room));
@@ -74,15 +78,14 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
   function recordNeed({ id, status }, nowUs) {
     if (isBeyondRecovery(status)) unrecoverableUntilUs.set(id, nowUs + UNRECOVERABLE_HOLD_US);
     if (isUnrecoverable(id, nowUs)) return;
-    const spareMs = targetMs - status.neededBufferMs;
-    if (spareMs < MIN_SPARE_MS + SHRINK_MS) cleanSinceUs = nowUs;
-    if (spareMs >= MIN_SPARE_MS || nowUs < holdoffUntilUs) return;
+    if (targetMs - SHRINK_MS - status.neededBufferMs < MIN_SPARE_MS) cleanSinceUs = nowUs;
+    if (!isTooSmall(status.neededBufferMs, nowUs) || nowUs < holdoffUntilUs) return;
     pendingNeeds.set(id, Math.max(pendingNeeds.get(id) ?? 0, status.neededBufferMs));
     growthDueUs = Math.min(growthDueUs, nowUs + GROWTH_DELAY_US);
   }
 
   function decideGrowth(recoverableRooms, nowUs) {
-    if (targetMs < MAX_MS && recoverableRooms.some(({ id }) => targetMs - pendingNeeds.get(id) < MIN_SPARE_MS)) {
+    if (targetMs < MAX_MS && recoverableRooms.some(({ id }) => isTooSmall(pendingNeeds.get(id) ?? 0, nowUs))) {
       targetMs = Math.min(MAX_MS, targetMs + GROWTH_MS);
       holdoffUntilUs = nowUs + GROWTH_HOLDOFF_US - GROWTH_DELAY_US;
     }

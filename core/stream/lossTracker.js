@@ -1,4 +1,5 @@
 import { CHUNK_US } from '../audio/format.js';
+import { getMedian } from '../clock/statistics.js';
 import { MAX_MISSING_COUNT } from './reportPayload.js';
 
 /** One second of chunks; older ones cannot arrive in time with any buffer. */
@@ -7,6 +8,9 @@ const MAX_TRACKED_COUNT = 200;
 const REQUEST_INTERVAL_US = 15_000;
 /** Loss is averaged over about this many chunks, one second. */
 const LOSS_WINDOW_COUNT = 200;
+/** A link counts as lossy for this long after a chunk was recovered. */
+const LOSSY_PERIOD_US = 10e6;
+const RECOVERY_SAMPLE_COUNT = 15;
 /** The first chunk gets this index, so that a reordered earlier one still has a positive one. */
 const FIRST_INDEX = 1024;
 
@@ -16,6 +20,9 @@ export function createLossTracker() {
   let newestId = null;
   let newestIndex = FIRST_INDEX;
   let lossShare = 0;
+  let recoveriesUs = [];
+  let typicalRecoveryUs = 0;
+  let lossyUntilUs = -Infinity;
 
   function toIndex(chunkId) {
     newestId ??= chunkId;
@@ -23,10 +30,14 @@ export function createLossTracker() {
   }
 
   /** Notes that the source has sent everything up to `index`, of which the last `receivedCount` have arrived. */
-  function advanceTo(index, receivedCount, captureTimeUs) {
+  function advanceTo(index, receivedCount, captureTimeUs, nowUs) {
     const lostCount = index - newestIndex - receivedCount;
     for (let age = Math.min(lostCount, MAX_TRACKED_COUNT) + receivedCount - 1; age >= receivedCount; age -= 1) {
-      missing.set(index - age, { captureTimeUs: captureTimeUs - age * CHUNK_US, requestTimeUs: -Infinity });
+      missing.set(index - age, {
+        captureTimeUs: captureTimeUs - age * CHUNK_US,
+        lossTimeUs: nowUs,
+        requestTimeUs: -Infinity,
+      });
     }
     const retention = 1 - 1 / LOSS_WINDOW_COUNT;
     if (lostCount > 0) lossShare = 1 - (1 - lossShare) * retention ** lostCount;
@@ -35,19 +46,28 @@ export function createLossTracker() {
     newestIndex = index;
   }
 
-  /** Returns the chunk's index. */
-  function recordChunk(chunkId, captureTimeUs) {
-    const index = toIndex(chunkId);
-    if (index > newestIndex) advanceTo(index, 1, captureTimeUs);
-    else missing.delete(index);
-    return index;
+  function recordRecovery(index, nowUs) {
+    recoveriesUs = [...recoveriesUs, nowUs - missing.get(index).lossTimeUs].slice(-RECOVERY_SAMPLE_COUNT);
+    typicalRecoveryUs = getMedian(recoveriesUs);
+    lossyUntilUs = nowUs + LOSSY_PERIOD_US;
+    missing.delete(index);
+  }
+
+  /** Returns how much later the chunk would have come if it had been lost: 0 for a resend, and on a lossless link. */
+  function recordChunk(index, captureTimeUs, nowUs) {
+    if (index <= newestIndex) {
+      if (missing.has(index)) recordRecovery(index, nowUs);
+      return 0;
+    }
+    advanceTo(index, 1, captureTimeUs, nowUs);
+    return nowUs < lossyUntilUs ? typicalRecoveryUs : 0;
   }
 
   /** Takes a beacon's newest chunk id, and returns whether it reveals chunks that never arrived. */
-  function recordNewestSent(chunkId, sendTimeUs) {
+  function recordNewestSent(chunkId, sendTimeUs, nowUs) {
     const index = toIndex(chunkId);
     if (index <= newestIndex) return false;
-    advanceTo(index, 0, sendTimeUs - CHUNK_US);
+    advanceTo(index, 0, sendTimeUs - CHUNK_US, nowUs);
     return true;
   }
 
@@ -74,6 +94,7 @@ export function createLossTracker() {
   }
 
   return {
+    toIndex,
     recordChunk,
     recordNewestSent,
     expireBefore,

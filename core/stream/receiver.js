@@ -88,7 +88,9 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
 
   function handleAudio({ prefix, chunk }, receiveTimeUs) {
     const hadMissing = losses.hasMissing();
-    room.addChunk(losses.recordChunk(prefix.chunkId, chunk.captureTimeUs), chunk);
+    const index = losses.toIndex(prefix.chunkId);
+    const resendAllowanceUs = losses.recordChunk(index, chunk.captureTimeUs, receiveTimeUs);
+    room.addChunk(index, chunk, resendAllowanceUs);
     lastAudioUs = receiveTimeUs;
     firstMissUs = Infinity;
     if (!hadMissing && losses.hasMissing()) sendReportIfDue();
@@ -99,7 +101,7 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
   function handleBeacon({ prefix, answers }, receiveTimeUs) {
     sourceClock.addDownlinkSample(prefix.timeUs, receiveTimeUs);
     for (const answer of answers) reporter.handleAnswer(answer, { sendTimeUs: prefix.timeUs, receiveTimeUs });
-    if (!losses.recordNewestSent(prefix.chunkId, prefix.timeUs)) return;
+    if (!losses.recordNewestSent(prefix.chunkId, prefix.timeUs, receiveTimeUs)) return;
     firstMissUs = Math.min(firstMissUs, receiveTimeUs);
     lastMissUs = receiveTimeUs;
   }

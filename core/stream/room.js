@@ -29,11 +29,12 @@ export function createRoom({ clock, sourceClock }) {
     if (ageUs > worstAgeUs) worstAgeUs = ageUs;
   }
 
-  function addChunk(index, chunk) {
+  /** `resendAllowanceUs` grows the buffer before the first loss falls into a stall, instead of after it. */
+  function addChunk(index, chunk, resendAllowanceUs = 0) {
     jitterBuffer.addChunk(index, chunk);
     if (chunk.wasHeld || !sourceClock.isLocked()) return;
     const nowUs = clock.getTimeUs();
-    recordAge(sourceClock.toSourceTime(nowUs) - chunk.captureTimeUs, nowUs);
+    recordAge(sourceClock.toSourceTime(nowUs) - chunk.captureTimeUs + resendAllowanceUs, nowUs);
   }
 
   /** A chunk must arrive this long before it sounds: the output's lead, and the fade that ends the previous write. */
