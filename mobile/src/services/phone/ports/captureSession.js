@@ -5,6 +5,8 @@ const POLL_INTERVAL_MS = 250;
 const MIN_TRIM_DB = -30;
 /** About one of Android's 15 volume steps. */
 const TRIM_STEP_DB = 3;
+/** The native buffer holds 250 ms, and the rest allows for a stalled JavaScript thread. */
+const MAX_TIMESTAMP_AGE_US = 1_000_000;
 
 const convertDbToGain = (db) => 10 ** (db / 20);
 
@@ -30,8 +32,10 @@ export function startCaptureSession({ native, clock, mediaKeys, trimStore }, lis
 
   function handlePcm({ bytes, timeUs }) {
     const pcm = new Int16Array(bytes.buffer, bytes.byteOffset, bytes.byteLength / Int16Array.BYTES_PER_ELEMENT);
-    if (hasSound(pcm)) monitor.handleSound(clock.getTimeUs());
-    listeners.onPcm({ pcm, timeUs: timeUs ?? null });
+    const nowUs = clock.getTimeUs();
+    if (hasSound(pcm)) monitor.handleSound(nowUs);
+    const isTimestampValid = typeof timeUs === 'number' && Math.abs(nowUs - timeUs) < MAX_TIMESTAMP_AGE_US;
+    listeners.onPcm({ pcm, timeUs: isTimestampValid ? timeUs : null });
   }
 
   function handleVolumeKey({ direction }) {

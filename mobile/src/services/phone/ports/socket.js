@@ -17,7 +17,8 @@ export function createSocketPort({ udp, clock }) {
 
   function bindSocket(port) {
     return new Promise((resolve, reject) => {
-      const newSocket = udp.createSocket({ type: 'udp4' });
+      // On iOS a socket that failed is bound again before the system has released its port.
+      const newSocket = udp.createSocket({ type: 'udp4', reusePort: true });
       let isBinding = true;
       newSocket.on('base64message', handleMessage);
       newSocket.on('listening', () => {
