@@ -1,0 +1,60 @@
+import { omitKey, pickKeys } from '../model/collections.js';
+import { VOLUME_RANGE } from '../model/limits.js';
+import { roomConfigSchema } from '../model/schemas.js';
+import { updateStore } from '../stores/updateStore.js';
+
+const DEFAULT_ROOM_CONFIG = {
+  volume: VOLUME_RANGE.max,
+  muted: false,
+  channel: 'stereo',
+  bassDb: 0,
+  trebleDb: 0,
+  isSmallSpeaker: false,
+};
+
+export const pickRoomConfig = (record) => pickKeys(record, Object.keys(roomConfigSchema.shape));
+
+function removeFromGroups(groups, deviceId) {
+  const remainingGroups = Object.values(groups)
+    .map((group) => ({ ...group, speakers: group.speakers.filter((speaker) => speaker.deviceId !== deviceId) }))
+    .filter((group) => group.speakers.length > 0);
+  return Object.fromEntries(remainingGroups.map((group) => [group.id, group]));
+}
+
+/** The remembered devices, and the settings that each last played with. */
+export function createSavedDevices({ stores, getWallTimeMs }) {
+  function update(id, changes) {
+    const { devices } = stores.saved.getState();
+    updateStore(stores.saved, { devices: { ...devices, [id]: { ...devices[id], ...changes } } });
+  }
+
+  function remember({ id, name, platform, address, port }, changes = {}) {
+    const { alias = null, hasPlayed = false } = stores.saved.getState().devices[id] ?? {};
+    update(id, { id, name, alias, platform, address, port, hasPlayed, lastSeenAt: getWallTimeMs(), ...changes });
+  }
+
+  function rememberPartner(link) {
+    remember({ ...link.peer, ...link.getEndpoint() }, { hasPlayed: true });
+  }
+
+  function forget(id) {
+    const { devices, speakerConfigs, groups, lastSpeakerIds } = stores.saved.getState();
+    updateStore(stores.saved, {
+      devices: omitKey(devices, id),
+      speakerConfigs: omitKey(speakerConfigs, id),
+      groups: removeFromGroups(groups, id),
+      lastSpeakerIds: lastSpeakerIds.filter((speakerId) => speakerId !== id),
+    });
+  }
+
+  function getRoomConfig(deviceId) {
+    return pickRoomConfig(stores.saved.getState().speakerConfigs[deviceId] ?? DEFAULT_ROOM_CONFIG);
+  }
+
+  function saveRoomConfig(deviceId, changes) {
+    const config = { deviceId, ...getRoomConfig(deviceId), ...pickRoomConfig(changes) };
+    updateStore(stores.saved, { speakerConfigs: { ...stores.saved.getState().speakerConfigs, [deviceId]: config } });
+  }
+
+  return { update, remember, rememberPartner, forget, getRoomConfig, saveRoomConfig };
+}

@@ -1,0 +1,129 @@
+import { pickKeys } from '../../model/collections.js';
+import { PEER_LOST_TIMEOUT_MS } from '../../model/limits.js';
+import { roomChangesSchema } from '../../model/schemas.js';
+import { describeLinkPeer } from '../../peers/peerList.js';
+import { areBytesEqual } from '../../protocol/bytes.js';
+import { createSleepTimer } from '../sleepTimer.js';
+import { OUTAGE_SILENCE_MS, REDIRECT_SILENCE_US } from '../timing.js';
+
+const EDITABLE_FIELDS = Object.keys(roomChangesSchema.shape);
+
+/**
+ * The source's side of one speaker, from the invitation on. `onEnd(reason)` is called when the speaker ends it, with a
+ * close reason or `unreachable`.
+ */
+export function inviteMember(context, { id, sender, getHostStatus, onJoin, onChange, onEnd }) {
+  const { links, peerTable, presence, savedDevices, messages } = context;
+  const sleepTimer = createSleepTimer(context);
+  let link = null;
+  let instanceId = null;
+  let cancelConnect = null;
+  /** Null until the speaker has agreed. */
+  let status = null;
+  let revision = 0;
+
+  function revokeGrant() {
+    if (status) sender.removeSpeaker(id);
+    status = null;
+  }
+
+  /** The speaker owns its room. Its editable fields count once it has applied all of our edits, so both ends agree. */
+  function handleRoomStatus({ revision: appliedRevision, sleepRemainingMs, ...reported }) {
+    const isJoining = status === null;
+    const hasPendingEdits = !isJoining && appliedRevision < revision;
+    status = hasPendingEdits ? { ...reported, ...pickKeys(status, EDITABLE_FIELDS) } : reported;
+    sleepTimer.setRemainingMs(sleepRemainingMs);
+    if (isJoining) {
+      link.send('grant', sender.addSpeaker(id, link.getEndpoint()));
+      // A sleep timer has run on while the dialog was open.
+      if (getHostStatus().sleepRemainingMs !== null) sendHostStatus();
+      savedDevices.rememberPartner(link);
+      onJoin();
+    }
+    savedDevices.saveRoomConfig(id, status);
+    onChange();
+  }
+
+  function handleFeatureMessage(message) {
+    if (status) messages.dispatchRoomMessage(message, id);
+  }
+
+  function handleOpen(openedLink) {
+    cancelConnect = null;
+    link?.close('stopped');
+    revokeGrant();
+    link = openedLink;
+    instanceId = peerTable.get(id)?.instanceId ?? null;
+    revision = 0;
+    link.listen({ roomStatus: handleRoomStatus, feature: handleFeatureMessage }, onEnd);
+    link.send('invite', { config: savedDevices.getRoomConfig(id), hostStatus: getHostStatus() });
+    onChange();
+  }
+
+  function handleConnectFailure() {
+    cancelConnect = null;
+    if (!link) onEnd('unreachable');
+  }
+
+  function connect() {
+    cancelConnect = links.connect(id, { onOpen: handleOpen, onFailure: handleConnectFailure });
+  }
+
+  function hasRestarted() {
+    const peer = peerTable.get(id);
+    return instanceId !== null && peerTable.isResponsive(id) && !areBytesEqual(peer.instanceId, instanceId);
+  }
+
+  function poll() {
+    if (!link) return;
+    if (status) {
+      link.reportStreamSilence(sender.getSilenceUs(id));
+      if (sender.getSilenceUs(id) > REDIRECT_SILENCE_US) sender.setEndpoint(id, link.getEndpoint());
+    }
+    // The old link stays until a handshake has proved what the heartbeat claims.
+    if (!cancelConnect && link.getSilenceMs() > OUTAGE_SILENCE_MS && hasRestarted()) connect();
+    if (!status && link.getSilenceMs() >= PEER_LOST_TIMEOUT_MS) onEnd('unreachable');
+  }
+
+  function update(changes) {
+    status = { ...status, ...changes };
+    revision += 1;
+    link.sendCoalesced('roomChanges', { ...changes, revision });
+    savedDevices.saveRoomConfig(id, status);
+    onChange();
+  }
+
+  function sendHostStatus() {
+    link?.sendCoalesced('hostStatus', getHostStatus());
+  }
+
+  /** The fields of this speaker in the `peers` store. */
+  function describePeer(isPlaying) {
+    if (!status) return { state: 'requested' };
+    const peer = { ...describeLinkPeer(link), name: status.name, role: 'speaker' };
+    if (link.getSilenceMs() >= PEER_LOST_TIMEOUT_MS) return { ...peer, state: 'lost' };
+    return { ...peer, state: isPlaying ? 'playing' : 'connecting' };
+  }
+
+  function close(reason) {
+    cancelConnect?.();
+    link?.close(reason);
+  }
+
+  if (!peerTable.isResponsive(id)) presence.startSearch(id);
+  connect();
+
+  return {
+    id,
+    getStatus: () => status,
+    getPlatform: () => link.peer.platform,
+    getSleepEndsAt: sleepTimer.getEndsAt,
+    describePeer,
+    poll,
+    update,
+    send: (type, body) => link.send(type, body),
+    sendHostStatus,
+    revokeGrant,
+    close,
+  };
+}
