@@ -1,0 +1,4 @@
+import { createProgram } from './cli/program.js';
+import { exitWithError } from './userError.js';
+
+await createProgram().parseAsync().catch(exitWithError);
