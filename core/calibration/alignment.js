@@ -1,3 +1,4 @@
+import { clamp } from '../clock/statistics.js';
 import { TUNED_DELAY_RANGE_US } from '../model/limits.js';
 
 /** Air (7 m) and a microphone's unreported latency explain this much delay; more is the output's own. */
@@ -25,7 +26,7 @@ export function alignRooms(timings) {
   return timings.map((timing) => {
     const beforeUs = Math.round(timing.delayUs) - Math.round(timing.advanceUs) - Math.round(targetUs);
     const idealDelayUs = timing.tunedDelayUs - beforeUs;
-    const tunedDelayUs = Math.min(TUNED_DELAY_RANGE_US.max, Math.max(TUNED_DELAY_RANGE_US.min, idealDelayUs));
+    const tunedDelayUs = clamp(idealDelayUs, TUNED_DELAY_RANGE_US.min, TUNED_DELAY_RANGE_US.max);
     return { tunedDelayUs, beforeUs, afterUs: tunedDelayUs - idealDelayUs };
   });
 }

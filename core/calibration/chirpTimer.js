@@ -9,9 +9,13 @@ const START_TIMEOUT_MS = 6000;
 /** How far the microphone's blocks may lag behind the clock before it counts as stalled. */
 const DELIVERY_TIMEOUT_MS = 3000;
 
+function throwUnavailable(cause) {
+  throw new CalibrationError('unavailable', 'The microphone port rejected.', { cause });
+}
+
 /** Opens the microphone for the rest of the run, and resolves once it and the output both work. */
 async function startRecording({ ports: { microphone }, output }, run) {
-  const permission = await run.waitFor(microphone.requestPermission());
+  const permission = await run.waitFor(microphone.requestPermission().catch(throwUnavailable));
   if (permission !== 'granted') {
     throw new CalibrationError(FAILURE_BY_PERMISSION[permission], `The microphone permission is ${permission}.`);
   }
@@ -19,7 +23,8 @@ async function startRecording({ ports: { microphone }, output }, run) {
   const recording = createRecording();
   run.addCleanup(output.acquire().release);
   // Registered when `start` resolves, so that a run cancelled in the meantime still closes the microphone.
-  await run.waitFor(microphone.start(recording.append).then(() => run.addCleanup(() => microphone.stop())));
+  const registerStop = () => run.addCleanup(() => microphone.stop());
+  await run.waitFor(microphone.start(recording.append).then(registerStop, throwUnavailable));
   const isReady = () => recording.hasSamples() && output.getPlayer()?.isReady();
   await run.waitUntil(isReady, START_TIMEOUT_MS, 'the microphone and the output');
   return recording;

@@ -5,11 +5,11 @@ const GUARD_SPAN_US = 2000;
 /** The lags at the start of a correlation that serve only to estimate the noise. */
 export const NOISE_LEAD_IN_US = NOISE_SPAN_US + GUARD_SPAN_US;
 
-// Ratios of power to noise. The two sweeps' summed noise exceeds a ratio r with probability (1 + 2r) * exp(-2r).
-/** Noise reaches this in fewer than one search in 50,000. */
-const ARRIVAL_RATIO = 11;
-/** A peak this high just before the arrival may be the real direct sound. Noise reaches it in one search in 400. */
-const AMBIGUOUS_RATIO = 7;
+// Ratios of power to noise. The highest noise peak of a search is typically 6. Noise that comes in bursts, like speech,
+// is the worst: it reaches 12 in one search of 1,000, and each further 2.5 is about ten times rarer.
+const ARRIVAL_RATIO = 18;
+/** A peak this high just before the arrival is more likely a faint direct sound than noise. */
+const AMBIGUOUS_RATIO = 10;
 /** With the strongest path this far above the noise, a direct sound 10 dB below it is at least ambiguous. */
 const STRONGEST_PATH_RATIO = 120;
 /** How far before the arrival a faint direct sound is looked for: a path 20 m shorter. */

@@ -15,7 +15,7 @@ export function createCalibration(context) {
   function assertMicrophoneIsFree(competingStore) {
     if (!ports.microphone) throw createError('unsupported', 'This device has no microphone port.');
     if (competingStore.getState().state === 'running') {
-      throw createError('limitReached', 'A measurement and a tuning cannot run at the same time.');
+      throw createError('wrongRole', 'A measurement and a tuning cannot run at the same time.');
     }
   }
 

@@ -1,7 +1,4 @@
-function getMedian(values) {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  return sortedValues[Math.floor(sortedValues.length / 2)];
-}
+import { getMedian } from '../clock/statistics.js';
 
 function joinBlocks(blocks) {
   const { sampleRate } = blocks[0];

@@ -3,8 +3,8 @@ const TICK_BUDGET_US = 3000;
 
 /** Ends a run with one of the `failure` values of the `measurement` and `tuning` stores. */
 export class CalibrationError extends Error {
-  constructor(failure, message) {
-    super(message);
+  constructor(failure, message, options) {
+    super(message, options);
     this.failure = failure;
   }
 }
@@ -103,7 +103,10 @@ export function createRunController(context, store, procedure) {
     store.setState({ ...idleState, state: 'running' });
     procedure(run).then(
       (changes) => finish(run, { state: 'done', ...changes }),
-      (error) => finish(run, { state: 'failed', failure: error.failure ?? 'unavailable' }),
+      (error) => {
+        finish(run, { state: 'failed', failure: error.failure ?? 'unavailable' });
+        if (!(error instanceof CalibrationError)) throw error;
+      },
     );
   }
 

@@ -46,11 +46,8 @@ export function createTuning(context) {
     const durationUs = LEAD_IN_US + rooms.length * SLOT_US;
 
     function publishProgress() {
-      const elapsedUs = ports.clock.getTimeUs() - startTimeUs;
-      const currentRoom = rooms[Math.floor((elapsedUs - LEAD_IN_US) / SLOT_US)];
-      stores.tuning.setState({ progress: Math.min(1, elapsedUs / durationUs), currentRoomId: currentRoom?.id ?? null });
+      stores.tuning.setState({ progress: Math.min(1, (ports.clock.getTimeUs() - startTimeUs) / durationUs) });
     }
-    run.addCleanup(() => stores.tuning.setState({ currentRoomId: null }));
     run.addCleanup(scheduler.startInterval(publishProgress, PROGRESS_INTERVAL_MS));
 
     return rooms.map((room, slotIndex) => {
@@ -84,7 +81,9 @@ export function createTuning(context) {
     const chirpTimesUs = scheduleChirps(run, rooms);
 
     const timings = [];
+    run.addCleanup(() => stores.tuning.setState({ currentRoomId: null }));
     for (const [slotIndex, { id: roomId }] of rooms.entries()) {
+      stores.tuning.setState({ currentRoomId: roomId });
       const delayUs = await measureDelayUs(createChirp(slotIndex), chirpTimesUs[slotIndex], ROOM_DELAY_RANGE_US);
       const readyMessage = readyMessageByRoomId.get(roomId);
       if (delayUs === null || readyMessage?.chirpTimeUs !== chirpTimesUs[slotIndex]) continue;
