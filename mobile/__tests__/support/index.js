@@ -6,8 +6,14 @@ import { createScriptedDevice } from './scriptedDevice';
 export * from './builders';
 export { createScriptedDevice };
 
-export function renderWithDevice(element, device = createScriptedDevice()) {
-  return renderAsync(element, { wrapper: ({ children }) => <AppProviders device={device}>{children}</AppProviders> });
+export function renderWithDevice(element, device = createScriptedDevice(), account = null) {
+  return renderAsync(element, {
+    wrapper: ({ children }) => (
+      <AppProviders device={device} account={account}>
+        {children}
+      </AppProviders>
+    ),
+  });
 }
 
 export const pressControl = (role, name) => fireEventAsync.press(screen.getByRole(role, { name }));

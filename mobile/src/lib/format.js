@@ -7,10 +7,13 @@ export const formatMs = (t, ms) =>
 
 export const formatSignedMs = (t, ms) => t('common:units.ms', { value: formatSignedNumber(Math.round(ms)) });
 
-/** Rounds up to a tenth of a millisecond, so that the figure never understates the error. */
+/** Rounds up to the tenth of a millisecond that is shown, so that the figure never understates the error. */
+export const roundSyncErrorUs = (errorUs) =>
+  Number.isFinite(errorUs) ? Math.ceil(Math.abs(errorUs) / 100) * 100 : null;
+
 export function formatSyncError(t, errorUs) {
-  if (!Number.isFinite(errorUs)) return UNKNOWN_FIGURE;
-  return t('common:units.decimalMs', { value: Math.ceil(Math.abs(errorUs) / 100) / 10 });
+  const roundedUs = roundSyncErrorUs(errorUs);
+  return roundedUs === null ? UNKNOWN_FIGURE : t('common:units.decimalMs', { value: roundedUs / 1000 });
 }
 
 /** A Bluetooth output has a name of its own; the other kinds are named in the user's language. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 /** Wraps one of the device's integer schemas so that it accepts the text of a field. */
 export const createTypedIntegerSchema = (schema) => z.string().transform(parseTypedInteger).pipe(schema);
 
-const blankTextSchema = z
+export const blankTextSchema = z
   .string()
   .trim()
   .length(0)

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { PeerSection } from '../home/PeerSection';
+import { Columns, Section } from '../ui';
+import { RoomCard } from './RoomCard';
+import { SessionCard } from './SessionCard';
+
+export function SourceView() {
+  const { t } = useTranslation('home');
+  const selfId = useDeviceStore('identity', (identity) => identity.id);
+  const speakerIds = useDeviceStore('session', ({ source }) => source?.speakerIds ?? []);
+  const playsAlong = useDeviceStore('session', ({ source }) => source?.sourcePlaysAlong);
+  const roomIds = playsAlong ? [selfId, ...speakerIds] : speakerIds;
+
+  return (
+    <Columns leading={<SessionCard />}>
+      {roomIds.length > 0 && (
+        <Section title={t('source.roomsTitle')}>
+          {roomIds.map((roomId) => (
+            <RoomCard key={roomId} roomId={roomId} isOwnRoom={roomId === selfId} />
+          ))}
+        </Section>
+      )}
+      <PeerSection title={t('peer.addTitle')} speakerIds={speakerIds} />
+    </Columns>
+  );
+}
