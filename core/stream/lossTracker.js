@@ -4,8 +4,9 @@ import { MAX_MISSING_COUNT } from './reportPayload.js';
 
 /** One second of chunks; older ones cannot arrive in time with any buffer. */
 const MAX_TRACKED_COUNT = 200;
-/** About a round trip on busy Wi-Fi. The source ignores a repeat that comes too soon. */
-const REQUEST_INTERVAL_US = 15_000;
+/** Requests are lost in bursts too, so a chunk is asked for up to this many times while it can still be played. */
+const MAX_REQUEST_COUNT = 16;
+const MIN_REQUEST_INTERVAL_US = 8000;
 /** Loss is averaged over about this many chunks, one second. */
 const LOSS_WINDOW_COUNT = 200;
 /** A link counts as lossy for this long after a chunk was recovered. */
@@ -20,7 +21,8 @@ export function createLossTracker() {
   let newestId = null;
   let newestIndex = FIRST_INDEX;
   let lossShare = 0;
-  let recoveriesUs = [];
+  // The two zeros keep a first, slow recovery from passing for a typical one.
+  let recoveriesUs = [0, 0];
   let typicalRecoveryUs = 0;
   let lossyUntilUs = -Infinity;
 
@@ -82,11 +84,12 @@ export function createLossTracker() {
     return earliestTimeUs;
   }
 
-  function takeDueChunkIds(nowUs) {
+  function takeDueChunkIds(maxAgeUs, nowUs) {
+    const intervalUs = Math.max(MIN_REQUEST_INTERVAL_US, maxAgeUs / MAX_REQUEST_COUNT);
     const chunkIds = [];
     for (const [index, entry] of missing) {
       if (chunkIds.length === MAX_MISSING_COUNT) break;
-      if (nowUs - entry.requestTimeUs < REQUEST_INTERVAL_US) continue;
+      if (nowUs - entry.requestTimeUs < intervalUs) continue;
       entry.requestTimeUs = nowUs;
       chunkIds.push((newestId + index - newestIndex) >>> 0);
     }

@@ -69,8 +69,9 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
       return NO_CHUNK_IDS;
     }
     const sourceTimeUs = sourceClock.toSourceTime(nowUs);
-    room.recordAge(sourceTimeUs - losses.expireBefore(sourceTimeUs - room.getMaxAgeUs(nowUs)), nowUs);
-    return losses.takeDueChunkIds(nowUs);
+    const maxAgeUs = room.getMaxAgeUs(nowUs);
+    room.recordAge(sourceTimeUs - losses.expireBefore(sourceTimeUs - maxAgeUs), nowUs);
+    return losses.takeDueChunkIds(maxAgeUs, nowUs);
   }
 
   function sendReportIfDue() {
