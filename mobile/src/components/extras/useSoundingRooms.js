@@ -6,6 +6,6 @@ export function useSoundingRooms() {
   return useDeviceStore('session', ({ source }) => {
     if (!source) return [];
     const roomIds = source.sourcePlaysAlong ? [...source.speakerIds, selfId] : source.speakerIds;
-    return roomIds.map((roomId) => source.rooms[roomId]);
+    return roomIds.map((roomId) => source.rooms[roomId]).filter(Boolean);
   });
 }

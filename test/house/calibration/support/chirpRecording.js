@@ -2,9 +2,8 @@ import { createChirp } from '@roomchoir/core/calibration/chirp.js';
 import { detectChirp } from '@roomchoir/core/calibration/detector.js';
 
 import { createAcousticPath, drawAcoustics } from './acousticPath.js';
-import { NOISE_KINDS, createNoise } from './noise.js';
+import { NOISE_KINDS, NOISE_RMS, createNoise } from './noise.js';
 
-const NOISE_RMS = 0.02;
 /** The recording spans one room's time slot: it starts this long before the chirp is due. */
 const LEAD_IN_SECONDS = 0.14;
 const DURATION_SECONDS = 1.5;
@@ -14,7 +13,7 @@ export function recordChirp(random, { delayUs, snrDb = 0, sampleRate = 48_000, c
   const acoustics = { ...drawAcoustics(random), ...options.acoustics };
   const processSample = createAcousticPath(acoustics, { sampleRate, chirpRms: NOISE_RMS * 10 ** (snrDb / 20) });
   const kind = options.noiseKind ?? random.pickItem(NOISE_KINDS);
-  const getNoiseSample = createNoise(random, { kind, rms: NOISE_RMS, sampleRate });
+  const getNoiseSample = createNoise(random, { kind, sampleRate });
   const samples = new Float32Array(Math.round(DURATION_SECONDS * sampleRate)).map(
     (_, index) =>
       processSample(chirp.getSample(index / sampleRate - LEAD_IN_SECONDS - delayUs / 1e6)) + getNoiseSample(),

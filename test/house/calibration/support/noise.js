@@ -1,5 +1,6 @@
 import { createBandPass } from './filters.js';
 
+export const NOISE_RMS = 0.02;
 const SYLLABLE_RATE_HZ = 4;
 
 /** `voices` lies almost wholly inside the chirp's band, and is the hardest. */
@@ -11,8 +12,8 @@ const NOISE_SHAPES = {
 
 export const NOISE_KINDS = Object.keys(NOISE_SHAPES);
 
-/** Returns a function that gives the next sample of a noise with the given RMS level. */
-export function createNoise(random, { kind, rms, sampleRate }) {
+/** Returns a function that gives the next sample of a noise at `NOISE_RMS`. */
+export function createNoise(random, { kind, sampleRate }) {
   const { bandHz, modulationDepth } = NOISE_SHAPES[kind];
   const filterSample = createBandPass(bandHz, sampleRate);
   let phase = random.getUniform(0, 2 * Math.PI);
@@ -24,6 +25,6 @@ export function createNoise(random, { kind, rms, sampleRate }) {
 
   let energy = 0;
   for (let index = 0; index < sampleRate; index++) energy += getUnscaledSample() ** 2;
-  const gain = rms / Math.sqrt(energy / sampleRate);
+  const gain = NOISE_RMS / Math.sqrt(energy / sampleRate);
   return () => gain * getUnscaledSample();
 }
