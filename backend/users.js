@@ -12,7 +12,7 @@ const REFUSED_TOKEN_CODES = [
 
 /** Returns the uid of the ID token in the Authorization header, whose signature onCall has verified. */
 export function getUserId(request) {
-  if (!request.auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token.');
+  if (!request.auth?.uid) throw new HttpsError('unauthenticated', 'The request has no valid ID token.');
   return request.auth.uid;
 }
 

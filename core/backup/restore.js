@@ -51,14 +51,13 @@ function restoreProfile(localProfile, latestProfile, deviceId) {
     return { ...latestProfile, kind: getRouteKind(latestProfile.routeKey), measuredBy: null, tunedDelayUs: 0 };
   }
   if (localProfile.kind !== 'bluetooth') return localProfile;
+  if (localProfile.measuredLatencyMs === latestProfile.measuredLatencyMs) return { ...localProfile, ...latestProfile };
 
-  const conflictsWithOwnMeasurement =
-    localProfile.measuredBy === deviceId && localProfile.measuredLatencyMs !== latestProfile.measuredLatencyMs;
-  // manualOffsetMs is relative to measuredLatencyMs, so both stay.
-  if (conflictsWithOwnMeasurement) {
+  // manualOffsetMs and tunedDelayUs are relative to measuredLatencyMs, so the three are kept or replaced together.
+  if (localProfile.measuredBy === deviceId) {
     return { ...localProfile, label: latestProfile.label, updatedAt: latestProfile.updatedAt };
   }
-  return { ...localProfile, ...latestProfile };
+  return { ...localProfile, ...latestProfile, tunedDelayUs: 0 };
 }
 
 function getRouteKind(routeKey) {

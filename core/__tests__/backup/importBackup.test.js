@@ -47,10 +47,12 @@ describe('importBackup', () => {
     assert.deepEqual(profile, buildLocalProfile({ label: 'Patio', updatedAt: 2000 }));
   });
 
-  it('updates a restored Bluetooth delay', () => {
+  it('updates a restored Bluetooth delay, and resets the tuning that was based on it', () => {
     const backupProfile = buildProfile({ measuredLatencyMs: 250, updatedAt: 2000 });
-    const profile = importOverProfile(buildLocalProfile({ measuredBy: null }), { routeProfiles: [backupProfile] });
-    assert.equal(profile.measuredLatencyMs, 250);
+    const profile = importOverProfile(buildLocalProfile({ measuredBy: null, tunedDelayUs: 1500 }), {
+      routeProfiles: [backupProfile],
+    });
+    assert.deepEqual([profile.measuredLatencyMs, profile.tunedDelayUs], [250, 0]);
   });
 
   it("keeps this device's built-in offset against a later one", () => {

@@ -34,7 +34,7 @@ export async function readBackupDocument(userId) {
 
 /** Each test has its own user, so test files can share the emulators concurrently. */
 export function createCredentials() {
-  return { email: `user-${randomUUID()}@example.test`, password: 'test-password' };
+  return { email: `user-${randomUUID().slice(0, 13)}@example.test`, password: 'test-password' };
 }
 
 /** Returns client SDK instances on the emulators, which are deleted when the node:test `context` ends. */

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import browserConfig from '../browser/playwright.config.js';
+
+export default defineConfig({ ...browserConfig, testDir: '.', outputDir: 'test-results' });
