@@ -2,7 +2,7 @@ import { createSourceClock } from '../clock/sourceClock.js';
 import { isBeyondRecovery } from './bufferControl.js';
 import { AUDIO_TYPE, BEACON_TYPE, openDatagram, readCounter, readKeyId, readType } from './datagram.js';
 import { importKey } from './grant.js';
-import { createLossTracker } from './lossTracker.js';
+import { createLossTracker, MIN_REQUEST_INTERVAL_US } from './lossTracker.js';
 import { createReplayWindow } from './replayWindow.js';
 import { createReporter } from './reporter.js';
 import { createRoom } from './room.js';
@@ -90,8 +90,8 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
   function handleAudio({ prefix, chunk }, receiveTimeUs) {
     const hadMissing = losses.hasMissing();
     const index = losses.toIndex(prefix.chunkId);
-    const resendAllowanceUs = losses.recordChunk(index, chunk.captureTimeUs, receiveTimeUs);
-    room.addChunk(index, chunk, resendAllowanceUs);
+    const couldHaveBeenLost = losses.recordChunk(index, chunk.captureTimeUs) && losses.isLossy();
+    room.addChunk(index, chunk, couldHaveBeenLost ? reporter.getTypicalRoundTripUs() + MIN_REQUEST_INTERVAL_US : 0);
     lastAudioUs = receiveTimeUs;
     firstMissUs = Infinity;
     if (!hadMissing && losses.hasMissing()) sendReportIfDue();
@@ -102,7 +102,7 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
   function handleBeacon({ prefix, answers }, receiveTimeUs) {
     sourceClock.addDownlinkSample(prefix.timeUs, receiveTimeUs);
     for (const answer of answers) reporter.handleAnswer(answer, { sendTimeUs: prefix.timeUs, receiveTimeUs });
-    if (!losses.recordNewestSent(prefix.chunkId, prefix.timeUs, receiveTimeUs)) return;
+    if (!losses.recordNewestSent(prefix.chunkId, prefix.timeUs)) return;
     firstMissUs = Math.min(firstMissUs, receiveTimeUs);
     lastMissUs = receiveTimeUs;
   }

@@ -1,3 +1,4 @@
+import { getMedian } from '../clock/statistics.js';
 import { REPORT_TYPE, sealDatagram } from './datagram.js';
 import { encodeReport } from './reportPayload.js';
 
@@ -17,6 +18,7 @@ const REPORT_NUMBER_MASK = 0xffff;
 export function createReporter({ clock, reportKey, sourceClock, send }) {
   let sentReports = [];
   let roundTripsUs = [];
+  let typicalRoundTripUs = 0;
   let counter = 0;
   let startTimeUs = clock.getTimeUs();
   let nextReportUs = -Infinity;
@@ -44,6 +46,7 @@ export function createReporter({ clock, reportKey, sourceClock, send }) {
     if (sent.isPing) {
       const roundTripUs = beacon.receiveTimeUs - sent.sendTimeUs - (beacon.sendTimeUs - receiveTimeUs);
       roundTripsUs = [...roundTripsUs, Math.max(0, roundTripUs)].slice(-ROUND_TRIP_SAMPLE_COUNT);
+      typicalRoundTripUs = getMedian(roundTripsUs);
     }
     sourceClock.addUplinkSample(sent.sendTimeUs, receiveTimeUs);
   }
@@ -61,6 +64,7 @@ export function createReporter({ clock, reportKey, sourceClock, send }) {
     handleAnswer,
     restartSchedule,
     isReportDue: (nowUs) => nowUs >= nextReportUs,
+    getTypicalRoundTripUs: () => typicalRoundTripUs,
     getRoundTripUs: () => (roundTripsUs.length > 0 ? Math.min(...roundTripsUs) : 0),
   };
 }
