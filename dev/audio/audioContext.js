@@ -1,7 +1,7 @@
 import { SAMPLE_RATE } from '@roomchoir/core/audio/format.js';
 
-/** Shorter callbacks underrun on a busy machine, and longer ones hold the session's buffer above its first 120 ms. */
-const CALLBACK_SECONDS = 0.02;
+/** Shorter callbacks underrun on a busy machine, and with longer ones the app rightly reports a slow output. */
+const CALLBACK_SECONDS = 0.016;
 const WORKLET_URLS = ['/unbundled/dev/workers/ringProcessor.js', '/unbundled/dev/workers/recorderProcessor.js'];
 
 /** Browsers keep an AudioContext suspended until a gesture, so every window that takes input must resume it. */

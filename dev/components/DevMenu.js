@@ -11,7 +11,7 @@ import { SystemCard } from './SystemCard.js';
 
 function TestLoginRow({ account, onRun }) {
   const user = useStore(account.store, (state) => state.user);
-  const credentials = user ? `Signed in as ${user.email}` : `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`;
+  const credentials = user ? `Signed in as ${user.email}` : `${TEST_LOGIN.email}\n${TEST_LOGIN.password}`;
   return (
     <Row
       icon="person-outline"

@@ -34,13 +34,13 @@ function FieldSwitch({ store, field, ...buttonProps }) {
   );
 }
 
-/** The switches and keys of a phone, outside the app: a column beside it, or rows that wrap. */
+/** The switches and keys of a phone, outside the app: a column beside it, or a grid. */
 export function HardwareControls({ hardware: { store, platform, tapTile, pressVolumeKey }, isColumn }) {
   const styles = useStyles(createStyles);
   const isTileActive = useStore(store, (state) => state.tile.isActive);
 
   return (
-    <View style={[styles.controls, !isColumn && styles.wrapping]}>
+    <View style={isColumn ? styles.column : styles.grid}>
       {SWITCHES.map((switchProps) => (
         <FieldSwitch key={switchProps.field} store={store} {...switchProps} />
       ))}
@@ -58,10 +58,9 @@ export function HardwareControls({ hardware: { store, platform, tapTile, pressVo
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    controls: { gap: 6 },
-    wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
+    column: { width: CONTROL_WIDTH, gap: 6 },
+    grid: { display: 'grid', gridTemplateColumns: 'repeat(3, 1fr)', gap: SPACING.sm },
     button: {
-      width: CONTROL_WIDTH,
       height: 68,
       alignItems: 'center',
       justifyContent: 'center',

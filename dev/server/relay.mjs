@@ -4,10 +4,10 @@ import { WebSocketServer } from 'ws';
 import { z } from 'zod';
 
 import { LOOPBACK_ADDRESS } from './loopback.mjs';
-import { decodeRelayFrame, encodeRelayFrame, FRAME_HEADER_BYTES } from './relayFrame.mjs';
+import { createFrameBatcher, decodeRelayFrame } from './relayFrame.mjs';
 
-/** A 1,500-byte Wi-Fi frame less the IPv4 and UDP headers. */
-const MAX_DATAGRAM_BYTES = 1472;
+/** A second of audio for 32 speakers. */
+const MAX_MESSAGE_BYTES = 8 * 1024 * 1024;
 /** Holds about half a second of audio, for when this process is descheduled. */
 const RECEIVE_BUFFER_BYTES = 256 * 1024;
 /** WebSocket close codes, RFC 6455 section 7.4.1. */
@@ -22,15 +22,30 @@ const servicesSchema = z.array(
     txt: z.record(z.string(), z.string()),
   }),
 );
+const parseServices = (bytes) => servicesSchema.parse(JSON.parse(bytes));
+
+/** Calls `onMessage(parseMessage(bytes))` for each message, and closes a client whose message does not parse. */
+function listenToClient(client, parseMessage, onMessage) {
+  client.on('message', (bytes) => {
+    let message;
+    try {
+      message = parseMessage(bytes);
+    } catch (error) {
+      client.close(CLOSE_INVALID_PAYLOAD, `Malformed message: ${error.name}`);
+      return;
+    }
+    onMessage(message);
+  });
+}
 
 /** Gives `client` a real UDP socket that exchanges datagrams only with the other ports of its house. */
 function attachUdpClient(client, house) {
   const socket = createSocket({ type: 'udp4', recvBufferSize: RECEIVE_BUFFER_BYTES });
+  const queueDatagram = createFrameBatcher(setImmediate, (frame) => client.send(frame));
   let ownPort;
 
   socket.on('message', (payload, sender) => {
-    if (sender.address !== LOOPBACK_ADDRESS || !house.ports.has(sender.port)) return;
-    client.send(encodeRelayFrame(sender.port, payload));
+    if (sender.address === LOOPBACK_ADDRESS && house.ports.has(sender.port)) queueDatagram(sender.port, payload);
   });
   socket.on('error', (error) => client.close(CLOSE_INTERNAL_ERROR, error.code));
   socket.bind(0, LOOPBACK_ADDRESS, () => {
@@ -39,13 +54,10 @@ function attachUdpClient(client, house) {
     client.send(JSON.stringify({ port: ownPort }));
   });
 
-  client.on('message', (frame, isBinary) => {
-    if (!isBinary || frame.length < FRAME_HEADER_BYTES) {
-      client.close(CLOSE_INVALID_PAYLOAD, 'Expected a binary frame: a uint16 port, then the payload.');
-      return;
+  listenToClient(client, decodeRelayFrame, (datagrams) => {
+    for (const { port, payload } of datagrams) {
+      if (house.ports.has(port)) socket.send(payload, port, LOOPBACK_ADDRESS);
     }
-    const { port, payload } = decodeRelayFrame(frame);
-    if (house.ports.has(port)) socket.send(payload, port, LOOPBACK_ADDRESS);
   });
   client.on('close', () => {
     house.ports.delete(ownPort);
@@ -63,13 +75,8 @@ function attachDiscoveryClient(client, house) {
   house.servicesByClient.set(client, []);
   broadcastServices(house);
 
-  client.on('message', (message) => {
-    try {
-      house.servicesByClient.set(client, servicesSchema.parse(JSON.parse(message)));
-    } catch {
-      client.close(CLOSE_INVALID_PAYLOAD, 'Expected a JSON array of { name, type, port, txt }.');
-      return;
-    }
+  listenToClient(client, parseServices, (services) => {
+    house.servicesByClient.set(client, services);
     broadcastServices(house);
   });
   client.on('close', () => {
@@ -85,7 +92,7 @@ const CLIENT_HANDLERS = new Map([
 
 /** The Wi-Fi of the dev pages. Clients with the same `house` query parameter share a network. */
 export function createRelay() {
-  const server = new WebSocketServer({ noServer: true, maxPayload: FRAME_HEADER_BYTES + MAX_DATAGRAM_BYTES });
+  const server = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   const houses = new Map();
 
   function getHouse(houseId) {

@@ -1,16 +1,44 @@
-// One binary WebSocket message is one datagram: the remote UDP port as a big-endian uint16, then the payload.
-export const FRAME_HEADER_BYTES = 2;
+// A binary WebSocket message holds one or more datagrams, because a browser spends far more on a message than on its
+// bytes. Each datagram is its remote UDP port and its length, as big-endian uint16s, and then its payload.
+const HEADER_BYTES = 4;
+/** A 1,500-byte Wi-Fi frame less the IPv4 and UDP headers. */
+const MAX_PAYLOAD_BYTES = 1472;
 
-export function encodeRelayFrame(port, payload) {
-  const frame = new Uint8Array(FRAME_HEADER_BYTES + payload.length);
-  new DataView(frame.buffer).setUint16(0, port);
-  frame.set(payload, FRAME_HEADER_BYTES);
+export function encodeRelayFrame(datagrams) {
+  const frame = new Uint8Array(datagrams.reduce((sum, { payload }) => sum + HEADER_BYTES + payload.length, 0));
+  const view = new DataView(frame.buffer);
+  let offset = 0;
+  for (const { port, payload } of datagrams) {
+    view.setUint16(offset, port);
+    view.setUint16(offset + 2, payload.length);
+    frame.set(payload, offset + HEADER_BYTES);
+    offset += HEADER_BYTES + payload.length;
+  }
   return frame;
 }
 
+/** Returns `[{ port, payload }]`. Throws a RangeError for a truncated frame or an oversized datagram. */
 export function decodeRelayFrame(frame) {
-  return {
-    port: new DataView(frame.buffer, frame.byteOffset).getUint16(0),
-    payload: frame.subarray(FRAME_HEADER_BYTES),
+  const view = new DataView(frame.buffer, frame.byteOffset, frame.length);
+  const datagrams = [];
+  let offset = 0;
+  while (offset < frame.length) {
+    const length = view.getUint16(offset + 2);
+    const endOffset = offset + HEADER_BYTES + length;
+    if (length > MAX_PAYLOAD_BYTES || endOffset > frame.length) {
+      throw new RangeError(`A datagram of ${length} bytes exceeds ${MAX_PAYLOAD_BYTES} bytes or its frame.`);
+    }
+    datagrams.push({ port: view.getUint16(offset), payload: frame.subarray(offset + HEADER_BYTES, endOffset) });
+    offset = endOffset;
+  }
+  return datagrams;
+}
+
+/** Returns `queueDatagram(port, payload)`. Datagrams queued before `schedule` calls back go out as one frame. */
+export function createFrameBatcher(schedule, sendFrame) {
+  const datagrams = [];
+  return function queueDatagram(port, payload) {
+    if (datagrams.length === 0) schedule(() => sendFrame(encodeRelayFrame(datagrams.splice(0))));
+    datagrams.push({ port, payload });
   };
 }

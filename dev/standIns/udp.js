@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { EventEmitter } from 'eventemitter3';
 
 import { LOOPBACK_ADDRESS } from '../server/loopback.mjs';
-import { decodeRelayFrame, encodeRelayFrame } from '../server/relayFrame.mjs';
+import { createFrameBatcher, decodeRelayFrame } from '../server/relayFrame.mjs';
 import { connectToRelay, sendToRelay } from './relayClient.js';
 
 /**
@@ -11,6 +11,7 @@ import { connectToRelay, sendToRelay } from './relayClient.js';
  */
 export function createUdpModule(houseId, { wifiLink }) {
   const connection = connectToRelay('udp', houseId);
+  const queueDatagram = createFrameBatcher(queueMicrotask, (frame) => sendToRelay(connection, frame));
   const { promise: connected, resolve, reject } = Promise.withResolvers();
   let localPort = null;
   let boundSocket = null;
@@ -26,7 +27,7 @@ export function createUdpModule(houseId, { wifiLink }) {
       localPort = JSON.parse(data).port;
       resolve();
     } else {
-      handleDatagram(decodeRelayFrame(new Uint8Array(data)));
+      decodeRelayFrame(new Uint8Array(data)).forEach(handleDatagram);
     }
   };
 
@@ -46,7 +47,7 @@ export function createUdpModule(houseId, { wifiLink }) {
     sendBase64(text, endpoints) {
       const payload = toByteArray(text);
       for (const { port } of endpoints.filter(({ address }) => address === LOOPBACK_ADDRESS)) {
-        wifiLink.transmit(() => sendToRelay(connection, encodeRelayFrame(port, payload)));
+        wifiLink.transmit(() => queueDatagram(port, payload));
       }
     }
 

@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, currentFrame, registerProcessor */
-
 /** Posts its input as `{ frame, pcm }` blocks of `blockFrames` interleaved frames. */
 class RecorderProcessor extends AudioWorkletProcessor {
   block = null;

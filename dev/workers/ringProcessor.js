@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, currentFrame, registerProcessor, sampleRate */
 import { CHANNEL_COUNT } from '../../core/audio/format.js';
 import { createPcmRing } from '../../core/audio/pcmRing.js';
 

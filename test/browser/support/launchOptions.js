@@ -6,6 +6,7 @@ export const LAUNCH_OPTIONS = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    '--disable-gpu',
     '--no-first-run',
     '--mute-audio',
   ],
