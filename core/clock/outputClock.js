@@ -31,7 +31,7 @@ export function createOutputClock(sampleRate) {
   const getSpreadUs = (valuesUs, centerUs) => getMedian(valuesUs.map((valueUs) => Math.abs(valueUs - centerUs)));
 
   /** One pass of least squares with Cauchy weights. The prior holds the drift until the readings outweigh it. */
-  function improveLine() {
+  function improveLine(jitterUs) {
     const originUs = readings[readings.length - 1].nominalUs;
     const originOffsetUs = getOffsetUs(originUs);
     const { drift } = line;
@@ -51,7 +51,7 @@ export function createOutputClock(sampleRate) {
       xxSum += weight * x * x;
       xySum += weight * x * y;
     }
-    const priorWeight = (scaleUs / DRIFT_PRIOR) ** 2;
+    const priorWeight = ((2 * jitterUs) / DRIFT_PRIOR) ** 2;
     const driftChange =
       (xySum - (xSum * ySum) / weightSum + priorWeight * (priorDrift - drift)) /
       (xxSum - (xSum * xSum) / weightSum + priorWeight);
@@ -65,8 +65,12 @@ export function createOutputClock(sampleRate) {
     if (!isSettling && unfittedCount < REFIT_READING_COUNT) return;
     unfittedCount = 0;
     if (isSettling) line.offsetUs += getMedian(readings.map(getResidualUs));
-    noiseUs = Math.max(MIN_NOISE_US, getSpreadUs(readings.slice(-SETTLING_READING_COUNT).map(getResidualUs), 0));
-    for (let pass = isSettling ? SETTLING_ITERATION_COUNT : 1; pass > 0; pass -= 1) improveLine();
+    const residualsUs = readings.slice(-SETTLING_READING_COUNT).map(getResidualUs);
+    // Unlike the residuals, their differences do not grow with a drift that the line has yet to learn.
+    const differencesUs = residualsUs.map((residualUs, index) => residualUs - (residualsUs[index - 1] ?? 0));
+    const jitterUs = Math.max(MIN_NOISE_US, getSpreadUs(differencesUs, 0));
+    noiseUs = Math.max(MIN_NOISE_US, getSpreadUs(residualsUs, 0));
+    for (let pass = isSettling ? SETTLING_ITERATION_COUNT : 1; pass > 0; pass -= 1) improveLine(jitterUs);
   }
 
   /** Drops the readings from before a step, and keeps the drift. */
