@@ -5,17 +5,11 @@ import { useDeviceStore } from '../../hooks/useDeviceStore';
 import { formatMs, formatSyncError } from '../../lib/format';
 import { translateError } from '../../lib/translateError';
 import { SPACING } from '../../theme';
+import { HEALTH_TONES } from '../art/HealthDot';
 import { Badge, Banner, Card, Sheet, Text } from '../ui';
 import { HistoryPlot } from './HistoryPlot';
 import { chooseSyncAdvice } from './syncAdvice';
 import { useSyncHistory } from './useSyncHistory';
-
-const HEALTH_BADGES = {
-  green: { tone: 'good', icon: 'checkmark-circle' },
-  amber: { tone: 'warning', icon: 'alert-circle' },
-  red: { tone: 'bad', icon: 'close-circle' },
-  unknown: { tone: 'neutral', icon: 'help-circle' },
-};
 
 const formatPercent = (t, value) => (Number.isFinite(value) ? t('sync.percent', { value }) : '–');
 
@@ -41,7 +35,7 @@ export function SyncDetailsSheet({ roomId, onClose }) {
         <Text tone="secondary" style={styles.name}>
           {roomName ?? selfName}
         </Text>
-        <Badge {...HEALTH_BADGES[health]} label={t(`common:health.${health}`)} />
+        <Badge tone={HEALTH_TONES[health]} label={t(`common:health.${health}`)} />
       </View>
       {advice && <Banner icon="bulb-outline" message={t(`sync.advice.${advice}`)} />}
       {error && <Banner tone="bad" message={translateError(t, error)} />}
