@@ -7,7 +7,7 @@ import { useStyles } from '../contexts/ThemeContext';
 import { interpolateRange, useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { RADIUS, SPACING } from '../theme';
 
-const TAB_ICONS = { Home: 'home', Devices: 'albums', Settings: 'settings' };
+const TAB_ICONS = { Home: 'home', Devices: 'phone-portrait', Settings: 'settings' };
 /** "Einstellungen" still fits a third of a 320 px screen at this scale. */
 const MAX_LABEL_SCALE = 1.25;
 

@@ -54,7 +54,8 @@ export function LevelMeter({ size, hasHalo }) {
               height: size * height,
               borderRadius: size * BAR_WIDTH,
               backgroundColor: colors.onButton,
-              transform: [{ scaleY: interpolateRange(levels[lagIndex], BAR_WIDTH / height, 1) }],
+              transform: [{ scaleY: interpolateRange(levels[lagIndex], 0.35, 1) }],
+              opacity: interpolateRange(levels[lagIndex], 0.6, 1),
             }}
           />
         ))}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../contexts/DeviceContext';
 import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useRunCommand } from '../../hooks/useRunCommand';
 import { getPlatformIcon } from '../../lib/icons';
 import { getPeerStatus } from '../../lib/sessionStatus';
@@ -35,6 +36,7 @@ const summarizePeer = (peer) =>
 export function PeerRow({ peerId, isDisabled }) {
   const { t } = useTranslation('home');
   const runCommand = useRunCommand();
+  const { isTextOnly } = useLayout();
   const { canCapture } = useDevice().capabilities;
   const peer = useDeviceStore('peers', ({ byId }) => summarizePeer(byId[peerId]));
   if (!peer) return null;
@@ -45,7 +47,7 @@ export function PeerRow({ peerId, isDisabled }) {
 
   return (
     <View testID={`peer-${peerId}`} style={styles.row}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isTextOnly && styles.fullWidth]}>
         <IconTile icon={getPlatformIcon(platform)} tone={status === 'lost' ? 'neutral' : 'brand'} />
         <View accessible style={styles.texts}>
           <Text variant="label">{name}</Text>
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1, gap: 2 },
   action: { flexGrow: 1 },
 });

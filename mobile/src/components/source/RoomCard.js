@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { useLayout } from '../../hooks/useLayout';
 import { formatSignedMs } from '../../lib/format';
 import { getRoomStatus } from '../../lib/sessionStatus';
 import { SPACING } from '../../theme';
@@ -19,7 +20,7 @@ import { SleepBadge } from './SleepBadge';
 const SHEETS = { syncDetails: SyncDetailsSheet, tone: ToneSheet, sleepTimer: SleepTimerSheet };
 
 /** Names each setting that differs from its default, so that a closed card hides nothing. */
-function RoomBadges({ roomId, isOwnRoom }) {
+function RoomBadges({ roomId }) {
   const { t } = useTranslation('home');
   const { channel, manualOffsetMs, sleepEndsAt } = useDeviceStore('session', ({ source }) => {
     const room = source?.rooms[roomId];
@@ -28,7 +29,6 @@ function RoomBadges({ roomId, isOwnRoom }) {
 
   return (
     <>
-      {isOwnRoom && <Badge tone="accent" label={t('common:thisDevice')} />}
       {channel !== 'stereo' && <Badge tone="brand" label={t(`common:channel.${channel}`)} />}
       {Boolean(manualOffsetMs) && <Badge label={formatSignedMs(t, manualOffsetMs)} />}
       <SleepBadge sleepEndsAt={sleepEndsAt} />
@@ -49,6 +49,7 @@ function RoomStatus({ roomId }) {
 
 export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
   const { t } = useTranslation('home');
+  const { isTextOnly } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheetName, setSheetName] = useState(null);
   const name = useDeviceStore('session', ({ source }) => source?.rooms[roomId]?.name);
@@ -62,11 +63,12 @@ export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
       <Card isList role="group" aria-label={name} testID={`room-${roomId}`}>
         <View style={styles.overview}>
           <View style={styles.header}>
-            <View style={styles.title}>
+            <View style={[styles.title, isTextOnly && styles.fullWidth]}>
               <Text variant="heading" style={styles.name}>
                 {name}
               </Text>
-              <RoomBadges roomId={roomId} isOwnRoom={isOwnRoom} />
+              {isOwnRoom && <Badge tone="accent" label={t('common:thisDevice')} />}
+              {!isExpanded && <RoomBadges roomId={roomId} />}
             </View>
             <View style={styles.buttons}>
               <HealthButton roomId={roomId} name={name} onPress={() => setSheetName('syncDetails')} />
@@ -103,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingRight: SPACING.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   name: { maxWidth: '100%', marginRight: 2 },
   buttons: { flexDirection: 'row', alignSelf: 'flex-start' },
   figures: { marginTop: -6, paddingHorizontal: 10, pointerEvents: 'none' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useRunCommand } from '../../hooks/useRunCommand';
 import { useSessionSummary } from '../../hooks/useSessionSummary';
 import { useStopSession } from '../../hooks/useStopSession';
@@ -53,6 +54,7 @@ export function SessionCard() {
   const { t } = useTranslation('home');
   const runCommand = useRunCommand();
   const { stopLabel, stopSession } = useStopSession();
+  const { isTextOnly } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const playsAlong = useDeviceStore('session', ({ source }) => source?.sourcePlaysAlong);
   const canTestSync = useDeviceStore(
@@ -70,7 +72,7 @@ export function SessionCard() {
       <Card isList>
         <View style={styles.top}>
           <View style={styles.header}>
-            <LevelMeter size={48} />
+            <LevelMeter size={isTextOnly ? 28 : 48} />
             <Summary />
             <IconButton icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />
           </View>

@@ -10,8 +10,8 @@ export function SourceView() {
   const { t } = useTranslation('home');
   const selfId = useDeviceStore('identity', (identity) => identity.id);
   const speakerIds = useDeviceStore('session', ({ source }) => source?.speakerIds ?? []);
-  const playsAlong = useDeviceStore('session', ({ source }) => source?.sourcePlaysAlong);
-  const roomIds = playsAlong ? [selfId, ...speakerIds] : speakerIds;
+  const hasOwnRoom = useDeviceStore('session', ({ source }) => source?.sourcePlaysAlong && selfId in source.rooms);
+  const roomIds = hasOwnRoom ? [selfId, ...speakerIds] : speakerIds;
 
   return (
     <Columns leading={<SessionCard />}>

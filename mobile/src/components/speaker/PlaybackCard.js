@@ -52,9 +52,14 @@ export function PlaybackCard({ onOpenSyncDetails }) {
     <Card isList>
       <View style={styles.main}>
         <View style={styles.meter}>
-          <LevelMeter size={96} hasHalo />
+          <LevelMeter size={88} hasHalo />
         </View>
         <PlaybackStatus roomId={roomId} />
+        {channel !== 'stereo' && (
+          <View style={styles.channel}>
+            <Badge tone="brand" label={t(`common:channel.${channel}`)} />
+          </View>
+        )}
         {canUseRemote && <RemoteButtons />}
         <View style={styles.volume}>
           <VolumeControl roomId={roomId} name={name} label={t('speaker.localVolume')} />
@@ -64,7 +69,6 @@ export function PlaybackCard({ onOpenSyncDetails }) {
       </View>
       <View style={styles.footer}>
         <RoomFigures roomId={roomId} style={styles.figures} />
-        {channel !== 'stereo' && <Badge tone="brand" label={t(`common:channel.${channel}`)} />}
         <HealthButton roomId={roomId} name={name} onPress={onOpenSyncDetails} />
       </View>
     </Card>
@@ -73,8 +77,9 @@ export function PlaybackCard({ onOpenSyncDetails }) {
 
 const styles = StyleSheet.create({
   main: { gap: SPACING.md, padding: SPACING.lg },
-  meter: { alignItems: 'center', paddingTop: SPACING.xxl, paddingBottom: SPACING.xl },
+  meter: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: 20 },
   status: { gap: 2 },
+  channel: { alignItems: 'center' },
   advice: { marginTop: 6 },
   volume: { marginHorizontal: -10 },
   footer: {
@@ -85,5 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  figures: { flexGrow: 1, flexBasis: 120, paddingVertical: SPACING.xs },
+  figures: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { interpolateRange, useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 
 export function Banner({ tone = 'warning', icon = 'alert-circle', title, message, action }) {
   const { colors } = useTheme();
+  const { isTextOnly } = useLayout();
   const visibility = useAnimatedNumber(1, { initialValue: 0 });
   const transition = { opacity: visibility, transform: [{ translateY: interpolateRange(visibility, -16, 0) }] };
 
@@ -18,7 +20,7 @@ export function Banner({ tone = 'warning', icon = 'alert-circle', title, message
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors.tints[tone] }, transition]}
     >
-      <Icon name={icon} tone={tone} />
+      {!isTextOnly && <Icon name={icon} tone={tone} />}
       <View style={styles.body}>
         {Boolean(title) && (
           <Text variant="label" tone={tone}>

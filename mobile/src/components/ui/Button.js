@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
+import { useLayout } from '../../hooks/useLayout';
 import { getTextColor, SPACING, TOUCH_TARGET } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { isNarrow } = useLayout();
   const tone = LABEL_TONES[variant];
 
   return (
@@ -36,7 +38,9 @@ export function Button({
         <LinearGradient colors={colors.buttonGradient} start={[0, 0]} end={[1, 0]} style={styles.gradient} />
       )}
       {isLoading && <ActivityIndicator aria-hidden color={getTextColor(colors, tone)} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 20} tone={tone} style={styles.icon} />}
+      {icon && !isLoading && !isNarrow && (
+        <Icon name={icon} size={isCompact ? 16 : 20} tone={tone} style={styles.icon} />
+      )}
       <Text variant={isCompact ? 'captionStrong' : 'label'} tone={tone} isCentered style={styles.label}>
         {label}
       </Text>

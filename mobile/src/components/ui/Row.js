@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACING } from '../../theme';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
@@ -21,17 +22,18 @@ export function Row({
   isDisabled,
   ...containerProps
 }) {
+  const { isTextOnly } = useLayout();
   const mainStyle = [styles.main, trailing && styles.mainBeforeTrailing];
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'bad' : tone} />}
+      {icon && !isTextOnly && <IconTile icon={icon} tone={isDestructive ? 'bad' : tone} />}
       <View style={styles.texts}>
         <View style={styles.labelLine}>
           <Text variant="label" tone={isDestructive ? 'bad' : 'primary'} style={styles.wrapping}>
             {label}
           </Text>
           {Boolean(value) && (
-            <Text tone="secondary" isTabular style={styles.wrapping}>
+            <Text tone="secondary" style={styles.wrapping}>
               {value}
             </Text>
           )}
@@ -47,7 +49,7 @@ export function Row({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={!isTextOnly && styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} isDisabled={isDisabled} style={mainStyle} {...containerProps}>
           {content}
@@ -57,7 +59,7 @@ export function Row({
           {content}
         </View>
       )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && <View style={[styles.trailing, isTextOnly && styles.trailingBelow]}>{trailing}</View>}
     </View>
   );
 }
@@ -65,7 +67,8 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,4 +88,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: SPACING.sm },
+  trailingBelow: { maxWidth: '100%', justifyContent: 'flex-end', paddingBottom: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { createContext, use, useCallback, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStyles } from '../../contexts/ThemeContext';
+import { ThemeProvider, useStyles } from '../../contexts/ThemeContext';
 import { interpolateRange, useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { RADIUS, SPACING } from '../../theme';
 import { Button } from './Button';
@@ -63,7 +63,12 @@ function ShowToastProvider({ children }) {
         id: message,
         placement: 'top',
         duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-        render: ({ id }) => <ToastCard message={message} tone={tone} action={action} onClose={() => close(id)} />,
+        // A toast is dark in both themes, so that it stands out from white cards.
+        render: ({ id }) => (
+          <ThemeProvider preference="dark">
+            <ToastCard message={message} tone={tone} action={action} onClose={() => close(id)} />
+          </ThemeProvider>
+        ),
       });
     },
     [show, close],

@@ -1,9 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
 import { TOUCH_TARGET } from '../../theme';
 
 /** The base of every control: a full-size target with a role and pressed and disabled states. */
 export function Touchable({ role = 'button', isDisabled = false, onPress, style, ...pressableProps }) {
+  const { colors } = useTheme();
+
   // react-native-web activates only buttons with the space bar; switches, radios and tabs need it too.
   function handleKeyDown(event) {
     if (event.key !== ' ' || role === 'button' || isDisabled) return;
@@ -19,8 +22,8 @@ export function Touchable({ role = 'button', isDisabled = false, onPress, style,
       onKeyDown={handleKeyDown}
       style={({ pressed, hovered }) => [
         styles.target,
+        hovered && { backgroundColor: colors.field },
         style,
-        hovered && styles.hovered,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
@@ -31,7 +34,6 @@ export function Touchable({ role = 'button', isDisabled = false, onPress, style,
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  hovered: { filter: 'saturate(1.25)' },
   pressed: { opacity: 0.62 },
   disabled: { opacity: 0.42 },
 });
