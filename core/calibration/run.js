@@ -1,5 +1,5 @@
 /** Slices run until this much of a tick is spent; with the last slice, a tick stays under 8 ms in Hermes. */
-const TICK_BUDGET_US = 3000;
+export const TICK_BUDGET_US = 3000;
 
 /** Ends a run with one of the `failure` values of the `measurement` and `tuning` stores. */
 export class CalibrationError extends Error {

@@ -36,6 +36,9 @@ export function createTuning(context) {
     return [...(sourcePlaysAlong ? [context.getSelfId()] : []), ...speakerIds].map((id) => rooms[id]);
   }
 
+  /** A clock error would be stored as part of the room's delay, and would outlast its cause. */
+  const isOutOfSync = (room) => ['amber', 'red'].includes(stores.stats.getState().byId[room.id]?.health);
+
   function sendTunedDelay({ roomId, routeKey, tunedDelayUs }) {
     messages.sendToRoom(roomId, APPLY_MESSAGE.type, { routeKey, tunedDelayUs });
   }
@@ -75,6 +78,7 @@ export function createTuning(context) {
 
   async function tuneRooms(run) {
     if (listRooms().length < 2) return { state: 'failed', failure: 'tooFewRooms' };
+    if (listRooms().some(isOutOfSync)) return { state: 'failed', failure: 'notInSync' };
     const measureDelayUs = await startChirpTimer(context, run);
     const rooms = listRooms();
     stores.tuning.setState({ rooms: rooms.map((room) => buildRoomResult(room, null)) });
@@ -87,6 +91,7 @@ export function createTuning(context) {
       const delayUs = await measureDelayUs(createChirp(slotIndex), chirpTimesUs[slotIndex], ROOM_DELAY_RANGE_US);
       const readyMessage = readyMessageByRoomId.get(roomId);
       if (delayUs === null || readyMessage?.chirpTimeUs !== chirpTimesUs[slotIndex]) continue;
+      if (isOutOfSync(rooms[slotIndex])) return { state: 'failed', failure: 'notInSync' };
       timings.push({ ...readyMessage, roomId, delayUs });
       markHeard(roomId);
     }

@@ -96,6 +96,7 @@ test.each([
   ['microphoneBlocked', 'Microphone access is off'],
   ['unavailable', 'The measurement was interrupted'],
   ['onlyOneHeard', 'Only one room was heard'],
+  ['notInSync', 'A room isn’t in sync yet'],
   ['tooFewRooms', 'This takes two rooms'],
 ])('the failure %s is explained', async (failure, title) => {
   await renderSheet({ state: 'failed', failure });

@@ -109,6 +109,17 @@ test('a source with no speaker is told so without the microphone being opened', 
   assert.equal(failure, 'tooFewRooms');
 });
 
+test('no delay is stored while a room is out of sync', async () => {
+  const { house, source, speakers, tuneRooms } = await startAudibleSession({ seed: 11, speakers: [{}] });
+  speakers[0].wifi.setConditions({ maxDatagramBytes: 500 });
+  await house.waitUntil(() => source.getState('stats').byId[speakers[0].id].health === 'red');
+
+  const { failure } = await tuneRooms();
+
+  assert.equal(failure, 'notInSync');
+  assert.deepEqual(speakers[0].getState('saved').routeProfiles, {});
+});
+
 test('a speaker cannot start a tuning', async () => {
   const { speakers } = await startAudibleSession({ seed: 9, speakers: [{}] });
 

@@ -13,6 +13,7 @@ const FAILURE_ICONS = {
   onlyOneHeard: 'ear-outline',
   unavailable: 'alert-circle-outline',
   delayTooLong: 'hourglass-outline',
+  notInSync: 'pulse-outline',
   tooFewRooms: 'add-circle-outline',
 };
 /** A system-wide microphone switch delivers silence instead of a refusal, so Settings can cure `nothingHeard` too. */

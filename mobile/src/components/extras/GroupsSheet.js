@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeviceStore } from '../../hooks/useDeviceStore';
 import { useRunCommand } from '../../hooks/useRunCommand';
-import { Button, Card, EmptyState, Icon, RenameDialog, Row, Sheet, Text } from '../ui';
+import { Button, Card, EmptyState, Icon, RenameDialog, Row, Sheet, Text, useToast } from '../ui';
 
 function GroupRow({ group, onPress }) {
   const { t } = useTranslation('extras');
@@ -28,6 +28,7 @@ function GroupRow({ group, onPress }) {
 export function GroupsSheet({ onClose }) {
   const { t } = useTranslation('extras');
   const runCommand = useRunCommand();
+  const showToast = useToast();
   const groups = useDeviceStore('saved', (saved) => Object.values(saved.groups));
   const hasSpeakers = useDeviceStore('session', (session) => session.source?.speakerIds.length > 0);
   const [isNaming, setIsNaming] = useState(false);
@@ -35,6 +36,12 @@ export function GroupsSheet({ onClose }) {
   async function startGroup(groupId) {
     const { isOk } = await runCommand('startGroup', groupId);
     if (isOk) onClose();
+  }
+
+  async function saveGroup(name) {
+    const result = await runCommand('saveGroup', name);
+    if (result.isOk) showToast(t('groups.saved', { name }), { tone: 'good' });
+    return result;
   }
 
   const footer = (
@@ -71,7 +78,7 @@ export function GroupsSheet({ onClose }) {
           title={t('groups.nameTitle')}
           label={t('groups.nameLabel')}
           hint={t('groups.nameHint')}
-          onSubmit={(name) => runCommand('saveGroup', name)}
+          onSubmit={saveGroup}
           onClose={() => setIsNaming(false)}
         />
       )}

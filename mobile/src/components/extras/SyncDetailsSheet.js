@@ -14,7 +14,7 @@ import { useSyncHistory } from './useSyncHistory';
 const formatPercent = (t, value) => (Number.isFinite(value) ? t('sync.percent', { value }) : '–');
 
 const PLOTS = [
-  { field: 'syncErrorUs', tone: 'good', minScale: 2000, format: formatSyncError },
+  { field: 'syncErrorUs', minScale: 2000, format: formatSyncError },
   { field: 'bufferMs', tone: 'brand', minScale: 500, format: formatMs },
   { field: 'lossPercent', tone: 'accent', minScale: 5, format: formatPercent },
 ];
@@ -40,14 +40,15 @@ export function SyncDetailsSheet({ roomId, onClose }) {
       {advice && <Banner icon="bulb-outline" message={t(`sync.advice.${advice}`)} />}
       {error && <Banner tone="bad" message={translateError(t, error)} />}
       <Card>
-        {PLOTS.map(({ field, format, ...plotProps }) => (
+        {PLOTS.map(({ field, tone = HEALTH_TONES[health], minScale, format }) => (
           <HistoryPlot
             key={field}
             label={t(`sync.plot.${field}`)}
             points={history.map((entry) => ({ ageSeconds: entry.ageSeconds, value: entry[field] }))}
             currentValue={roomStats?.[field]}
             formatValue={(value) => format(t, value)}
-            {...plotProps}
+            tone={tone}
+            minScale={minScale}
           />
         ))}
         <View style={[styles.line, styles.timeAxis]}>

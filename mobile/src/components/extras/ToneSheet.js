@@ -10,14 +10,12 @@ import { Button, Card, Sheet, Slider, SwitchRow, Text } from '../ui';
 const FLAT_TONE = { bassDb: 0, trebleDb: 0, isSmallSpeaker: false };
 
 function ToneSlider({ label, value, onChange }) {
-  const { t } = useTranslation('extras');
-  const formatValue = (gainDb) => t('tone.decibels', { value: formatSignedNumber(gainDb) });
   return (
     <View>
       <Text aria-hidden variant="label">
         {label}
       </Text>
-      <Slider label={label} {...TONE_RANGE_DB} value={value} formatValue={formatValue} onChange={onChange} />
+      <Slider label={label} {...TONE_RANGE_DB} value={value} formatValue={formatSignedNumber} onChange={onChange} />
     </View>
   );
 }

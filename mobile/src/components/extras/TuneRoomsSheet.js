@@ -11,6 +11,8 @@ import { StepList } from './StepList';
 import { TuningProgress, TuningRoomList } from './TuningProgress';
 import { TuningResult } from './TuningResult';
 
+const FAILURES_WITH_ROOM_LIST = ['nothingHeard', 'onlyOneHeard'];
+
 function TuningStatus({ tuning }) {
   const { t } = useTranslation('extras');
 
@@ -23,7 +25,7 @@ function TuningStatus({ tuning }) {
       return (
         <>
           <CalibrationFailure failure={tuning.failure} />
-          {tuning.failure !== 'unavailable' && (
+          {FAILURES_WITH_ROOM_LIST.includes(tuning.failure) && (
             <TuningRoomList rooms={tuning.rooms} currentIndex={tuning.rooms.length} />
           )}
         </>
