@@ -4,13 +4,20 @@ import { waitUntil } from '../ports/timers.js';
 const FOREGROUND_TIMEOUT_MS = 30_000;
 
 /** Returns `runAction(id)` for taps on the tile and the notifications. An id is a name and its arguments, with colons. */
-export function createActionRunner({ device: { stores, commands }, phoneStore, nativeBackground, clock }) {
+export function createActionRunner({
+  device: { stores, commands },
+  ports: { clock, network },
+  phoneStore,
+  nativeBackground,
+}) {
   const handlers = {
     async share() {
       // The system's consent dialog needs an Activity, which the tap is opening.
       const isInForeground = await waitUntil(clock, () => phoneStore.getState().isInForeground, FOREGROUND_TIMEOUT_MS);
+      if (!isInForeground) return;
+      await network.refresh();
       // Without Wi-Fi the app stays open, on the banner that says so.
-      if (!isInForeground || !stores.network.getState().isConnected) return;
+      if (!stores.network.getState().isConnected) return;
       if (stores.session.getState().role === 'source') return;
       const speakerIds = stores.saved.getState().lastSpeakerIds;
       const result = await commands.startSharing({ speakerIds });

@@ -39,7 +39,7 @@ export function connectBackground({ device, ports, phoneStore, nativeBackground,
   const deviceStores = { identity, settings, preferences, network, system, session, output, prompts };
   const stores = { ...deviceStores, phone: phoneStore, trim: ports.trimStore };
   const t = (key, params) => translate(key, { ...params, lng: settings.getState().language });
-  const runAction = createActionRunner({ device, phoneStore, nativeBackground, clock: ports.clock });
+  const runAction = createActionRunner({ device, ports, phoneStore, nativeBackground });
 
   function runPendingActions() {
     for (const actionId of nativeBackground.takeActions()) runAction(actionId).catch(reportError(`run ${actionId}`));
