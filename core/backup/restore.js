@@ -13,9 +13,13 @@ export function restoreSettings(localSettings, backupSettings, baseSettings) {
   const localChanges = Object.entries(localValues).filter(
     ([field, value]) => value !== baseSettings[field] && value !== backupSettings[field],
   );
-  if (localChanges.length === 0) return backupSettings;
+  // startOnBoot differs between a spare phone and a main one, so only a device with untouched settings restores it.
+  const { startOnBoot } = updatedAt === 0 ? backupSettings : localSettings;
+  const restoredSettings = { ...backupSettings, startOnBoot };
+
+  if (localChanges.length === 0) return restoredSettings;
   return {
-    ...backupSettings,
+    ...restoredSettings,
     ...Object.fromEntries(localChanges),
     updatedAt: getNextTimestamp(updatedAt, backupSettings.updatedAt),
   };

@@ -34,6 +34,19 @@ function importOverProfile(localProfile, backupOverrides) {
 }
 
 describe('importBackup', () => {
+  it('restores startOnBoot on a device with untouched settings', () => {
+    const { stores, importBackup } = createBackupFixture();
+    importBackup(buildBackup({ settings: buildSettings({ startOnBoot: true, updatedAt: 2000 }) }));
+    assert.equal(stores.settings.getState().startOnBoot, true);
+  });
+
+  it('keeps startOnBoot on a device that was set up as a speaker', () => {
+    const { stores, importBackup } = createBackupFixture();
+    stores.settings.setState({ startOnBoot: true, updatedAt: 1000 });
+    importBackup(buildBackup({ settings: buildSettings({ startOnBoot: false, updatedAt: 2000 }) }));
+    assert.equal(stores.settings.getState().startOnBoot, true);
+  });
+
   it("takes another device's offset for the same Bluetooth delay, and keeps the tuned delay", () => {
     const localProfile = buildLocalProfile({ tunedDelayUs: 1500 });
     const changes = { manualOffsetMs: -5, updatedAt: 2000 };
