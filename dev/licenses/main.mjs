@@ -24,12 +24,12 @@ function unwrapParagraphs(text) {
 }
 
 function readLicense(packageDirectory) {
-  const { name, license, author } = readManifest(packageDirectory);
+  const { name, license, author, homepage } = readManifest(packageDirectory);
   const fileTexts = readdirSync(packageDirectory, { withFileTypes: true })
     .filter((entry) => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
     .map((entry) => readFileSync(path.join(packageDirectory, entry.name), 'utf8'));
-  // Some packages declare a license without including its text.
-  const declaration = [author?.name ?? author, `${license}: https://spdx.org/licenses/${license}.html`];
+  // For a package without a license file, its manifest is all there is to show.
+  const declaration = [author?.name ?? author, license && `https://spdx.org/licenses/${license}.html`, homepage];
   const paragraphs = fileTexts.length > 0 ? fileTexts : declaration;
   return { name, license, text: unwrapParagraphs(paragraphs.join('\n\n')) };
 }
@@ -40,6 +40,8 @@ const packageDirectories = new Set([
   ...findDirectDependencies(path.join(ROOT_DIRECTORY, 'mobile')),
   ...findTransitiveDependencies(path.join(ROOT_DIRECTORY, 'core')),
   ...findTransitiveDependencies(path.join(ROOT_DIRECTORY, 'desktop')),
+  // The desktop window's renderer.
+  ...findTransitiveDependencies(path.join(ROOT_DIRECTORY, 'node_modules/react-native-web')),
 ]);
 
 const licensesByName = new Map([...packageDirectories].map(readLicense).map((entry) => [entry.name, entry]));

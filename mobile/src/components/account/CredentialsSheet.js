@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
 import { resetPasswordSchema, signInSchema, signUpSchema } from '../../services/account/credentials';
@@ -35,8 +35,14 @@ export function CredentialsSheet({ onClose }) {
   });
 
   const submitForm = handleSubmit((values) => {
+    Keyboard.dismiss();
     if (!request.isPending) request.mutate(values);
   });
+
+  // On a small phone, the result's banner and the keyboard together would cover the fields.
+  function clearResult() {
+    if (!request.isPending) request.reset();
+  }
 
   function switchMode(nextMode) {
     request.reset();
@@ -67,6 +73,7 @@ export function CredentialsSheet({ onClose }) {
       <EmailField
         control={control}
         name="email"
+        onFocus={clearResult}
         label={t('email')}
         returnKeyType={hasPassword ? 'next' : 'send'}
         submitBehavior={hasPassword ? 'submit' : 'blurAndSubmit'}
@@ -76,6 +83,7 @@ export function CredentialsSheet({ onClose }) {
         <PasswordField
           control={control}
           name="password"
+          onFocus={clearResult}
           isNewPassword={mode === 'signUp'}
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}

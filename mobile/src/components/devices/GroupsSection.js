@@ -20,7 +20,7 @@ function GroupRow({ group }) {
         name={group.name}
         description={t('groups.speakerCount', { count: group.speakers.length })}
         actions={[
-          { label: t('common:rename'), icon: 'pencil-outline', onPress: () => setOpenDialog('rename') },
+          { label: t('common:rename'), icon: 'create-outline', onPress: () => setOpenDialog('rename') },
           { label: t('common:delete'), icon: 'trash-outline', onPress: () => setOpenDialog('delete') },
         ]}
       />

@@ -36,7 +36,7 @@ function OutputRow({ profile }) {
         name={name}
         description={`${delayText}\n${offsetText}`}
         actions={[
-          { label: t('outputs.edit'), icon: 'pencil-outline', onPress: () => setOpenDialog('edit') },
+          { label: t('outputs.edit'), icon: 'create-outline', onPress: () => setOpenDialog('edit') },
           { label: t('common:delete'), icon: 'trash-outline', onPress: () => setOpenDialog('delete') },
         ]}
       />

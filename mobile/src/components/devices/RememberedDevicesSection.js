@@ -27,7 +27,7 @@ function RememberedDeviceRow({ savedDevice }) {
         name={name}
         description={isOnline ? t('remembered.online') : t('remembered.lastSeen', { date: new Date(lastSeenAt) })}
         actions={[
-          { label: t('common:rename'), icon: 'pencil-outline', onPress: () => setOpenDialog('rename') },
+          { label: t('common:rename'), icon: 'create-outline', onPress: () => setOpenDialog('rename') },
           { label: t('remembered.forget'), icon: 'trash-outline', onPress: () => setOpenDialog('forget') },
         ]}
       />

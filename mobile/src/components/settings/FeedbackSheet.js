@@ -3,6 +3,7 @@ import { MAX_FEEDBACK_LENGTH } from '@roomchoir/core';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useDeviceStore } from '../../hooks/useDeviceStore';
 import { countCharacters, feedbackSchema, openFeedbackComposer } from '../../services/feedback';
@@ -26,6 +27,7 @@ export function FeedbackSheet({ onClose }) {
       replyAddress && t('feedback.replyTo', { address: replyAddress }),
       `Roomchoir ${appVersion} (${platform})`,
     ];
+    Keyboard.dismiss();
     composer.mutate({ subject: t('feedback.subject'), body: paragraphs.filter(Boolean).join('\n\n') });
   });
 
@@ -64,8 +66,9 @@ export function FeedbackSheet({ onClose }) {
           type === 'too_small' ? t('feedback.required') : t('feedback.tooLong', { max: MAX_FEEDBACK_LENGTH })
         }
         multiline
+        onFocus={composer.reset}
       />
-      <EmailField control={control} name="replyAddress" label={t('feedback.replyAddress')} />
+      <EmailField control={control} name="replyAddress" label={t('feedback.replyAddress')} onFocus={composer.reset} />
     </Sheet>
   );
 }
