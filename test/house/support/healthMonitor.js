@@ -10,6 +10,9 @@ const GRACE_US = 2e6;
 
 const getErrorLimitUs = (viewer, room) => ERROR_LIMITS_US[getRoomStats(viewer, room)?.health] ?? Infinity;
 
+/** A tone filter shifts the probe's phases, so the judge can time only a room that has none. */
+const hasFlatTone = (card) => card?.bassDb === 0 && card.trebleDb === 0 && !card.isSmallSpeaker;
+
 /** Fails the run once a health dot or a speaker's "playing" has contradicted the sound for longer than `GRACE_US`. */
 export function monitorHealth({ house, source, speakers }) {
   const violationStartsUs = new Map();
@@ -29,7 +32,8 @@ export function monitorHealth({ house, source, speakers }) {
       if (getSpeakerSession(viewer)?.state === 'playing') return '"playing" over silence';
       return health === 'green' ? 'a green dot over silence' : null;
     }
-    if (!house.isPlaying(source) || !getCard(source, room)) return null;
+    if (!house.isPlaying(source) || ![source, room].every((target) => hasFlatTone(getCard(source, target))))
+      return null;
 
     const getAlignedDelayUs = (target) => house.getDelayUs(target) + getCard(source, target).manualOffsetMs * 1000;
     const errorUs = Math.abs(getAlignedDelayUs(room) - getAlignedDelayUs(source));
