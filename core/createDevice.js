@@ -22,7 +22,6 @@ import { createTrust } from './saved/trust.js';
 import { createRoomMessages } from './session/roomMessages.js';
 import { createSessionStats } from './session/sessionStats.js';
 import { createSharing } from './session/source/sharing.js';
-import { createYielding } from './session/source/yielding.js';
 import { createConsent } from './session/speaker/consent.js';
 import { startPersistence } from './storage/persistence.js';
 import { updateStore } from './stores/updateStore.js';
@@ -38,8 +37,8 @@ function addServices(context, keyPair) {
   context.trust = createTrust(context);
   context.savedDevices = createSavedDevices(context);
   context.routeProfiles = createRouteProfiles(context);
-  context.addressBook = createAddressBook(context);
   context.peerTable = createPeerTable(context, () => context.peerList.publish());
+  context.addressBook = createAddressBook(context);
   context.peerList = createPeerList(context);
   context.presence = createPresence(context);
   context.links = createLinks(context);
@@ -68,11 +67,10 @@ export async function createDevice(ports) {
 
   addServices(context, keyPair);
   const sharing = createSharing(context);
-  const yielding = createYielding(context, sharing);
   const consent = createConsent(context, { isSharing: sharing.isActive });
   const calibration = createCalibration(context);
   const handlers = {
-    ...createSharingCommands(context, { sharing, yielding, consent }),
+    ...createSharingCommands(context, { sharing, consent }),
     ...createRoomCommands(context),
     ...createCueCommands(context),
     ...createGroupCommands(context, { sharing }),

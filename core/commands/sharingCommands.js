@@ -8,7 +8,7 @@ import { requireDevice } from './guards.js';
 const optionsSchema = z.object({ speakerIds: z.array(deviceIdSchema).default([]) });
 const consentAnswerSchema = z.enum(CONSENT_ANSWERS);
 
-export function createSharingCommands(context, { sharing, yielding, consent }) {
+export function createSharingCommands(context, { sharing, consent }) {
   const { sessions } = context;
 
   function startSharing(options) {
@@ -37,7 +37,8 @@ export function createSharingCommands(context, { sharing, yielding, consent }) {
     stopPlaying: () => sessions.speaker?.end('left'),
     answerTakeover: (shouldTakeOver) =>
       sharing.answerTakeover(parseInput(z.boolean(), shouldTakeOver, 'shouldTakeOver')),
-    answerYieldRequest: (shouldYield) => yielding.answer(parseInput(z.boolean(), shouldYield, 'shouldYield')),
+    answerYieldRequest: (shouldYield) =>
+      sharing.answerYieldRequest(parseInput(z.boolean(), shouldYield, 'shouldYield')),
     answerConsent: (answer) => consent.answer(parseInput(consentAnswerSchema, answer, 'answer')),
   };
 }

@@ -20,6 +20,11 @@ export const isSameEndpoint = (first, second) => first.address === second.addres
 
 export const formatEndpoint = ({ address, port }) => `${address}:${port}`;
 
+export function getDistinctEndpoints(endpoints) {
+  const entries = endpoints.map(({ address, port }) => [formatEndpoint({ address, port }), { address, port }]);
+  return [...new Map(entries).values()];
+}
+
 /**
  * Parses an address as people type it: with spaces, leading zeros, or the commas of a decimal keypad.
  * Returns null for anything but a unicast IPv4 address with an optional port.

@@ -1,3 +1,4 @@
+import { getDistinctEndpoints } from '../model/endpoint.js';
 import { encodeHeartbeat } from '../protocol/heartbeat.js';
 
 const POLL_INTERVAL_MS = 500;
@@ -30,8 +31,10 @@ export function createHeartbeatSender({ ports, stores, scheduler, identity, peer
     datagrams = { plain: encodeHeartbeat(heartbeat), probe: encodeHeartbeat({ ...heartbeat, isReplyRequested: true }) };
   }
 
+  /** Without a local network, a datagram would leave through the mobile one. */
   function send(datagram, endpoints) {
-    if (cancelPolling && endpoints.length > 0) ports.socket.send(datagram, endpoints);
+    const { isConnected } = stores.network.getState();
+    if (cancelPolling && isConnected && endpoints.length > 0) ports.socket.send(datagram, endpoints);
   }
 
   const sendHeartbeat = (endpoints) => send(datagrams.plain, endpoints);
@@ -46,7 +49,7 @@ export function createHeartbeatSender({ ports, stores, scheduler, identity, peer
     const overduePeers = peerTable.getAll().filter((peer) => !peer.isLost && !peerTable.isResponsive(peer.id));
     const isSearchDue = pollCount % SEARCH_POLL_COUNT === 0;
     const absentIds = isSearchDue ? addressBook.getIds().filter((id) => !peerTable.isResponsive(id)) : [];
-    return [...new Set([...searchCountsById.keys(), ...overduePeers.map((peer) => peer.id), ...absentIds])];
+    return [...searchCountsById.keys(), ...overduePeers.map((peer) => peer.id), ...absentIds];
   }
 
   function poll() {
@@ -54,7 +57,9 @@ export function createHeartbeatSender({ ports, stores, scheduler, identity, peer
     peerTable.expirePeers();
     if (repeatCount > 0 || pollCount % HEARTBEAT_POLL_COUNT === 0) sendToPresentPeers();
     repeatCount = Math.max(repeatCount - 1, 0);
-    sendProbe(getProbeIds().flatMap(addressBook.getEndpoints));
+    if (pollCount % SEARCH_POLL_COUNT === 0) addressBook.countSearch(peerTable.isResponsive);
+    const probeIds = getProbeIds();
+    if (probeIds.length > 0) sendProbe(getDistinctEndpoints(probeIds.flatMap(addressBook.getEndpoints)));
     searchCountsById.forEach((count, id) => {
       if (count > 1) searchCountsById.set(id, count - 1);
       else searchCountsById.delete(id);
@@ -74,7 +79,9 @@ export function createHeartbeatSender({ ports, stores, scheduler, identity, peer
   }
 
   function start() {
-    cancelPolling ??= scheduler.startInterval(poll, POLL_INTERVAL_MS);
+    if (cancelPolling) return;
+    cancelPolling = scheduler.startInterval(poll, POLL_INTERVAL_MS);
+    peerTable.expirePeers();
   }
 
   function stop() {

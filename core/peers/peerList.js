@@ -20,6 +20,7 @@ export const describeLinkPeer = (link) => ({ ...link.peer, ...link.getEndpoint()
 /** Keeps the `peers` store: the heartbeats' claims, overridden by what the current session knows. */
 export function createPeerList({ stores, peerTable, getWallTimeMs }) {
   let overridesById = {};
+  let overridesJson = '{}';
 
   function collectPeers() {
     const peers = new Map(peerTable.getAll().map((peer) => [peer.id, describePeer(peer)]));
@@ -51,7 +52,9 @@ export function createPeerList({ stores, peerTable, getWallTimeMs }) {
   }
 
   function setSessionOverrides(nextOverridesById) {
-    if (JSON.stringify(nextOverridesById) === JSON.stringify(overridesById)) return;
+    const nextOverridesJson = JSON.stringify(nextOverridesById);
+    if (nextOverridesJson === overridesJson) return;
+    overridesJson = nextOverridesJson;
     overridesById = nextOverridesById;
     publish();
   }

@@ -7,7 +7,7 @@ import { createHeartbeatSender } from './heartbeatSender.js';
 import { deriveDeviceId } from './identity.js';
 
 /** Bounds the parsing and the replies that unsealed datagrams cause. A full house starting at once fits the burst. */
-const UNSEALED_RATE = { perKey: { burstCount: 20, refillMs: 200 }, total: { burstCount: 150, refillMs: 25 } };
+const UNSEALED_RATE = { perKey: { burstCount: 20, refillMs: 200 }, total: { burstCount: 150, refillMs: 100 } };
 const LOOKUP_INTERVAL_MS = 250;
 const LOOKUP_TIMEOUT_MS = 3000;
 
@@ -23,7 +23,9 @@ export function createPresence(context) {
   let isStarted = false;
   let advertisementKey = null;
 
-  const isActive = () => isStarted && (isDiscoverable || stores.session.getState().role !== 'idle');
+  const isIdle = () =>
+    stores.session.getState().role === 'idle' && !Object.values(stores.prompts.getState()).some(Boolean);
+  const isActive = () => isStarted && (isDiscoverable || !isIdle());
 
   function tryAcquireBudget(endpoint) {
     const limiter = peerTable.hasKnownDeviceAt(endpoint) ? knownDeviceLimiter : strangerLimiter;
@@ -81,7 +83,7 @@ export function createPresence(context) {
   }
 
   function handleHeartbeat(bytes, endpoint) {
-    const unchangedPeer = peerTable.refresh(getHeartbeatBody(bytes), endpoint);
+    const unchangedPeer = peerTable.refresh(bytes[0], getHeartbeatBody(bytes), endpoint);
     if (unchangedPeer) {
       if (hasReplyRequest(bytes) && tryAcquireBudget(endpoint)) sender.sendHeartbeat([endpoint]);
       completeSearches(unchangedPeer.id, endpoint);
@@ -127,7 +129,8 @@ export function createPresence(context) {
     lookups.forEach((lookup) => lookup.finish(null));
   }
 
-  for (const store of [stores.identity, stores.network, stores.session]) store.subscribe(updateActivity);
+  for (const store of [stores.identity, stores.network, stores.session, stores.prompts])
+    store.subscribe(updateActivity);
 
   return {
     start,

@@ -1,4 +1,4 @@
-import { isSameEndpoint } from '../model/endpoint.js';
+import { getDistinctEndpoints } from '../model/endpoint.js';
 import { REJOIN_TIMEOUT_MS } from '../model/limits.js';
 import { DatagramType } from './datagram.js';
 import { createLinkCipher } from './linkCipher.js';
@@ -36,7 +36,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
 
   function getTargetEndpoints() {
     if (retryCount <= MAX_SINGLE_ENDPOINT_RETRY_COUNT) return [endpoint];
-    return [endpoint, ...addressBook.getEndpoints(peer.id).filter((other) => !isSameEndpoint(other, endpoint))];
+    return getDistinctEndpoints([endpoint, ...addressBook.getEndpoints(peer.id)]);
   }
 
   function transmit() {

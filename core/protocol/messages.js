@@ -44,7 +44,7 @@ const roomStatusSchema = model.roomConfigSchema.extend({
 const MESSAGE_SCHEMAS = {
   invite: z.object({ config: model.roomConfigSchema, hostStatus: hostStatusSchema }),
   takeover: z.object({}),
-  claim: z.object({ ageMs: countSchema }),
+  claim: z.object({ rank: countSchema, startedAt: model.timestampSchema }),
   grant: grantSchema,
   hostStatus: hostStatusSchema,
   roomChanges: model.roomChangesSchema.extend({ revision: countSchema }),

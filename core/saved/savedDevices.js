@@ -23,18 +23,28 @@ function removeFromGroups(groups, deviceId) {
 
 /** The remembered devices, and the settings that each last played with. */
 export function createSavedDevices({ stores, getWallTimeMs }) {
+  function storeDevice(device) {
+    updateStore(stores.saved, { devices: { ...stores.saved.getState().devices, [device.id]: device } });
+  }
+
+  /** Does nothing for a device that is not remembered. */
   function update(id, changes) {
-    const { devices } = stores.saved.getState();
-    updateStore(stores.saved, { devices: { ...devices, [id]: { ...devices[id], ...changes } } });
+    const device = stores.saved.getState().devices[id];
+    if (device) storeDevice({ ...device, ...changes });
   }
 
   function remember({ id, name, platform, address, port }, changes = {}) {
     const { alias = null, hasPlayed = false } = stores.saved.getState().devices[id] ?? {};
-    update(id, { id, name, alias, platform, address, port, hasPlayed, lastSeenAt: getWallTimeMs(), ...changes });
+    storeDevice({ id, name, alias, platform, address, port, hasPlayed, lastSeenAt: getWallTimeMs(), ...changes });
   }
 
   function rememberPartner(link) {
     remember({ ...link.peer, ...link.getEndpoint() }, { hasPlayed: true });
+  }
+
+  /** A partner may have moved or been renamed since it joined. */
+  function refreshPartner(link, name) {
+    update(link.peer.id, { ...link.getEndpoint(), name });
   }
 
   function forget(id) {
@@ -56,5 +66,5 @@ export function createSavedDevices({ stores, getWallTimeMs }) {
     updateStore(stores.saved, { speakerConfigs: { ...stores.saved.getState().speakerConfigs, [deviceId]: config } });
   }
 
-  return { update, remember, rememberPartner, forget, getRoomConfig, saveRoomConfig };
+  return { update, remember, rememberPartner, refreshPartner, forget, getRoomConfig, saveRoomConfig };
 }

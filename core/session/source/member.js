@@ -108,6 +108,7 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
   function close(reason) {
     cancelConnect?.();
     link?.close(reason);
+    if (status) savedDevices.refreshPartner(link, status.name);
   }
 
   if (!peerTable.isResponsive(id)) presence.startSearch(id);

@@ -20,7 +20,9 @@ export function createMemberList(context, { sender, getHostStatus, onChange }) {
 
   /** The list follows the user's choices. A speaker that is lost or fell asleep is still offered next time. */
   function saveLastSpeakers() {
-    const lastSpeakerIds = getJoined().map((member) => member.id);
+    const lastSpeakerIds = getJoined()
+      .map((member) => member.id)
+      .filter((id) => id in stores.saved.getState().devices);
     if (lastSpeakerIds.length > 0) updateStore(stores.saved, { lastSpeakerIds });
   }
 

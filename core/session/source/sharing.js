@@ -7,6 +7,7 @@ import { publishIdle } from '../publishIdle.js';
 import { createCaptureController } from './captureController.js';
 import { createSourceArbiter } from './sourceArbiter.js';
 import { createSourceSession } from './sourceSession.js';
+import { createYielding } from './yielding.js';
 
 /** The other source's dialog, and the handshake before it. A source that has not answered by then is gone. */
 const TAKEOVER_TIMEOUT_MS = YIELD_TIMEOUT_MS + 5000;
@@ -18,7 +19,8 @@ const TAKEOVER_TIMEOUT_MS = YIELD_TIMEOUT_MS + 5000;
 export function createSharing(context) {
   const { ports, stores, scheduler, capabilities, sessions, peerList, savedDevices, postNotice } = context;
   const capture = createCaptureController(context, { onEnded: () => stopUnasked('captureEnded') });
-  const arbiter = createSourceArbiter(context, { stopUnasked });
+  const yielding = createYielding(context, { stopUnasked });
+  const arbiter = createSourceArbiter(context, { stopUnasked, yielding });
   /** From the tap until the session is live: `{ outcome, isCancelled, withdrawRequest }`. */
   let attempt = null;
   let takeoverPlan = null;
@@ -83,7 +85,7 @@ export function createSharing(context) {
     sessions.source.start();
     if (capture.isBlocked()) sessions.source.setCaptureBlocked(true);
     updateStore(stores.prompts, { takeover: null });
-    arbiter.start(takeover?.sourceId);
+    arbiter.start();
     applyPlan(plan);
     return 'started';
   }
@@ -140,5 +142,11 @@ export function createSharing(context) {
     if (noticeCode) postNotice(noticeCode, params);
   }
 
-  return { start, answerTakeover, stop, stopUnasked, isActive: () => attempt !== null || sessions.source !== null };
+  return {
+    start,
+    answerTakeover,
+    answerYieldRequest: yielding.answer,
+    stop,
+    isActive: () => attempt !== null || sessions.source !== null,
+  };
 }

@@ -1,63 +1,75 @@
-/** Two starts 3 s apart, and the 5 s that discovery may take. An older session ends only by a takeover. */
-const CONTEST_PERIOD_MS = 8000;
+import { createKeyedRateLimiter } from '../../scheduling/rateLimiter.js';
+
+/** Two starts 3 s apart, and the 5 s that discovery may take. */
+const NEW_SESSION_MS = 8000;
+const CLAIM_INTERVAL_MS = 1000;
 /** Bounds the handshakes that forged heartbeats can cause. */
-const MAX_CLAIM_COUNT = 4;
+const CLAIM_RATE = { perKey: { burstCount: 2, refillMs: 10_000 }, total: { burstCount: 4, refillMs: 5000 } };
+
+const Rank = { newSession: 0, withoutSpeakers: 1, withSpeakers: 2 };
+
+/** A total order on values that both devices see alike, so they cannot both give way. */
+function hasPrecedence(first, second) {
+  if (first.rank !== second.rank) return first.rank > second.rank;
+  if (first.startedAt !== second.startedAt) return first.startedAt < second.startedAt;
+  return first.id < second.id;
+}
 
 /**
- * Settles on one source when two have started without seeing each other. A young source sends the other a claim with
- * its session's age; the recipient decides for both, in favour of the older session.
+ * Settles on one source when two have started without seeing each other. Each sends the other a claim. A new session
+ * gives way to a stronger claim at once, and an older one treats it as a takeover.
  */
-export function createSourceArbiter({ stores, scheduler, links, peerList, getSelfId }, { stopUnasked }) {
+export function createSourceArbiter({ stores, scheduler, links, peerList, getSelfId }, { stopUnasked, yielding }) {
   let contest = null;
 
-  const getAgeMs = () => Math.round(scheduler.getTimeMs() - contest.startedMs);
-  const isContestable = () => contest !== null && getAgeMs() < CONTEST_PERIOD_MS;
-  const giveWay = (peerId) => stopUnasked('alreadySource', { name: peerList.getDisplayName(peerId) });
+  function getOwnClaim() {
+    const { startedAt, speakerIds } = stores.session.getState().source;
+    if (scheduler.getTimeMs() - contest.startedMs < NEW_SESSION_MS) return { rank: Rank.newSession, startedAt };
+    return { rank: speakerIds.length > 0 ? Rank.withSpeakers : Rank.withoutSpeakers, startedAt };
+  }
+
+  function sendClaim(peerId) {
+    const { withdrawalsById } = contest;
+    // A user who chose to keep sharing is not asked again.
+    const handleAnswer = (answer) => answer !== 'refused' && withdrawalsById.delete(peerId);
+    withdrawalsById.set(peerId, links.sendRequest(peerId, 'claim', getOwnClaim, handleAnswer));
+  }
 
   function sendClaims() {
-    if (!isContestable()) return;
     for (const { id } of peerList.getSources()) {
-      if (contest.settledIds.has(id) || contest.claims.has(id) || contest.claims.size >= MAX_CLAIM_COUNT) continue;
-      const handleAnswer = (answer) => answer === 'refused' && giveWay(id);
-      contest.claims.set(
-        id,
-        links.sendRequest(id, 'claim', () => ({ ageMs: getAgeMs() }), handleAnswer),
-      );
+      if (!contest.withdrawalsById.has(id) && contest.limiter.tryAcquire(id)) sendClaim(id);
     }
   }
 
-  function handleClaim(link, { ageMs }) {
-    const peerId = link.peer.id;
-    // When two claims cross, only the device with the lower id decides, so that they cannot both give way.
-    if (contest?.claims.has(peerId) && getSelfId() > peerId) {
+  function handleClaim(link, claim) {
+    const ownClaim = contest && { ...getOwnClaim(), id: getSelfId() };
+    if (ownClaim && hasPrecedence(ownClaim, { ...claim, id: link.peer.id })) {
       link.close('busy');
-      return;
+    } else if (ownClaim?.rank === Rank.newSession) {
+      stopUnasked('alreadySource', { name: peerList.getProvenName(link.peer) });
+      link.close('yielded');
+    } else {
+      yielding.handleTakeover(link);
     }
-    contest?.settledIds.add(peerId);
-    const shouldKeepSharing = contest !== null && (!isContestable() || getAgeMs() >= ageMs);
-    link.close(shouldKeepSharing ? 'refused' : 'yielded');
-    if (contest && !shouldKeepSharing) giveWay(peerId);
   }
 
-  /** `previousSourceId` is the device that was just taken over from, whose heartbeat may still say source. */
-  function start(previousSourceId) {
-    contest = { startedMs: scheduler.getTimeMs(), claims: new Map(), settledIds: new Set([previousSourceId]) };
-    contest.cancelTimeout = scheduler.startTimeout(withdrawClaims, 2 * CONTEST_PERIOD_MS);
+  function start() {
+    contest = {
+      startedMs: scheduler.getTimeMs(),
+      withdrawalsById: new Map(),
+      limiter: createKeyedRateLimiter(scheduler, CLAIM_RATE),
+      cleanups: [stores.peers.subscribe(sendClaims), scheduler.startInterval(sendClaims, CLAIM_INTERVAL_MS)],
+    };
     sendClaims();
   }
 
-  function withdrawClaims() {
-    contest?.claims.forEach((withdraw) => withdraw());
-  }
-
   function stop() {
-    withdrawClaims();
-    contest?.cancelTimeout();
+    if (!contest) return;
+    for (const cleanup of [...contest.cleanups, ...contest.withdrawalsById.values()]) cleanup();
     contest = null;
   }
 
   links.onRequest('claim', handleClaim);
-  stores.peers.subscribe(sendClaims);
 
   return { start, stop };
 }

@@ -138,6 +138,7 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
     scheduler.startInterval(poll, SESSION_POLL_INTERVAL_MS),
     stores.network.subscribe(handleNetworkChange),
     stores.preferences.subscribe(handlePreferencesChange),
+    stores.peers.subscribe(publish),
     stores.identity.subscribe(members.sendHostStatus),
     stores.settings.subscribe((state, previous) => {
       if (state.bufferMode !== previous.bufferMode) sender.setBufferMode(state.bufferMode);

@@ -46,5 +46,5 @@ export function createYielding(context, { stopUnasked }) {
   links.onRequest('takeover', handleTakeover);
   stores.session.subscribe(() => !sessions.source && answer(true));
 
-  return { answer };
+  return { handleTakeover, answer };
 }

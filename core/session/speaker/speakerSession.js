@@ -130,6 +130,7 @@ export function startSpeakerSession(context, link, invitation) {
     link.close(reason);
     closeReceiver();
     room.close();
+    context.savedDevices.refreshPartner(link, hostStatus.name);
     if (shouldPublish) publishIdle(context);
   }
 
