@@ -1,5 +1,8 @@
+import { createFrameCounter, RENDER_QUANTUM_FRAMES } from './frameCounter.js';
+
 /** Posts its input as `{ frame, pcm }` blocks of `blockFrames` interleaved frames. */
 class RecorderProcessor extends AudioWorkletProcessor {
+  advanceFrame = createFrameCounter();
   block = null;
   frameCount = 0;
   isOpen = true;
@@ -14,9 +17,10 @@ class RecorderProcessor extends AudioWorkletProcessor {
   }
 
   // An input with nothing playing into it has no channels, and is recorded as silence.
-  process([channels], [[output]]) {
-    for (let index = 0; index < output.length; index += 1) {
-      this.block ??= { frame: currentFrame + index, pcm: new Float32Array(this.blockFrames * this.channelCount) };
+  process([channels]) {
+    const frame = this.advanceFrame();
+    for (let index = 0; index < RENDER_QUANTUM_FRAMES; index += 1) {
+      this.block ??= { frame: frame + index, pcm: new Float32Array(this.blockFrames * this.channelCount) };
       for (let channel = 0; channel < channels.length; channel += 1) {
         this.block.pcm[this.frameCount * this.channelCount + channel] = channels[channel][index];
       }

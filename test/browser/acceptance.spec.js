@@ -1,14 +1,10 @@
-import { STEREO_TEST } from '../../dev/music/tracks.js';
 import { expect, retryRecording, test } from './support/fixtures.js';
+import { expectPlaying, expectRole, expectSilence, expectSound, expectStereoTest } from './support/phoneAssertions.js';
 import { createWav, findOnsets, getPeak, getToneLevel, SILENCE_LEVEL } from './support/sound.js';
-
-const [LEFT_HZ, RIGHT_HZ] = STEREO_TEST.frequenciesHz;
 
 const getRoomCard = (source, room) => source.app.getByTestId(`room-${room.id}`);
 const getConsentDialog = (speaker, host) =>
   speaker.app.getByRole('dialog', { name: `${host.name} wants to play here` });
-const expectRole = (phone, role) => expect(phone.app.getByTestId('role-badge')).toHaveText(role);
-const expectPlaying = (speaker) => expect(speaker.app.getByTestId('speaker-state')).toHaveText('Playing');
 
 /** A phone's first share asks for the recording permission, and then for the capture consent. */
 async function shareForFirstTime(phone, consentAnswer = 'Allow') {
@@ -33,19 +29,6 @@ async function grantAlwaysAllow(source, speaker) {
   await expectPlaying(speaker);
 }
 
-const expectStereoTest = (house, phone) =>
-  retryRecording(async () => {
-    const { sampleRate, [phone.phoneId]: room } = await house.record(300);
-    expect(getToneLevel(room.left, sampleRate, LEFT_HZ)).toBeCloseTo(STEREO_TEST.level, 2);
-    expect(getToneLevel(room.right, sampleRate, RIGHT_HZ)).toBeCloseTo(STEREO_TEST.level, 2);
-  });
-
-const expectSilence = (house, phone) =>
-  retryRecording(async () => {
-    const { [phone.phoneId]: room } = await house.record(1000);
-    expect(Math.max(getPeak(room.left), getPeak(room.right))).toBeLessThan(SILENCE_LEVEL);
-  });
-
 test('acceptance check 1: idle devices on one Wi-Fi list each other', async ({ openHouse }) => {
   const { a, b } = await openHouse();
   await expect(a.app.getByTestId(`peer-${b.id}`)).toContainText(b.name);
@@ -55,7 +38,7 @@ test('acceptance check 1: idle devices on one Wi-Fi list each other', async ({ o
 test('acceptance check 2: refusing the capture consent stays idle, with a toast', async ({ openHouse }) => {
   const { a } = await openHouse();
   await shareForFirstTime(a, "Don't allow");
-  await expect(a.app.getByTestId('toast')).toContainText(/sound/);
+  await expect(a.app.getByTestId('toast')).toContainText('Sharing needs your permission');
   await expectRole(a, 'Idle');
 });
 
@@ -69,7 +52,7 @@ test('acceptance check 3: an invited device asks for consent, and plays after Al
 
   await b.tapButton('Allow');
   await expectPlaying(b);
-  await retryRecording(async () => expect(getPeak((await house.record(500)).b.left)).toBeGreaterThan(0.05));
+  await expectSound(house, b);
 });
 
 test('acceptance check 4: after Always allow, the next session needs no dialog', async ({ openHouse }) => {
@@ -84,11 +67,8 @@ test('acceptance check 4: revoking Always allow in Devices restores the dialog',
   const { a, b } = await openHouse();
   await grantAlwaysAllow(a, b);
   await b.openTab('Devices');
-  await b.app.getByRole('button', { name: new RegExp(`Revoke.*${a.name}`) }).click();
-  await b.app
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Revoke/ })
-    .click();
+  await b.tapButton(`Revoke: ${a.name}`);
+  await b.tapButton('Revoke');
   await b.openTab('Home');
   await restartSharing(a, b);
   await expect(getConsentDialog(b, a)).toBeVisible();

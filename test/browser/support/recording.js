@@ -13,33 +13,41 @@ async function startInPage() {
 
   await context.resume();
   await waitForFrame(0);
-  const startFrame = Math.max(...blockLists.map((blocks) => blocks[0].frame));
 
   async function encodeBlocks(blocks) {
     const reader = new FileReader();
     reader.readAsDataURL(new Blob(blocks.map(({ pcm }) => pcm)));
     await new Promise((resolve) => reader.addEventListener('load', resolve));
-    return { skippedFrames: startFrame - blocks[0].frame, base64: reader.result.split(',')[1] };
+    const endFrame = blocks.at(-1).frame + blocks.at(-1).pcm.length / 2;
+    return { endFrame, base64: reader.result.split(',')[1] };
   }
 
   async function finish(durationMs) {
-    const { sampleRate, currentTime } = context;
-    const frameCount = Math.round((currentTime + durationMs / 1000) * sampleRate) - startFrame;
-    await waitForFrame(startFrame + frameCount);
+    await waitForFrame((context.currentTime + durationMs / 1000) * context.sampleRate);
     stopRecording();
-    const rooms = {};
-    for (const [roomId, blocks] of Object.entries(blocksByRoom)) rooms[roomId] = await encodeBlocks(blocks);
-    return { sampleRate, frameCount, rooms };
+    const rooms = [];
+    for (const [roomId, blocks] of Object.entries(blocksByRoom))
+      rooms.push({ roomId, ...(await encodeBlocks(blocks)) });
+    return { sampleRate: context.sampleRate, rooms };
   }
 
   return { finish };
 }
 
-function decodeChannels({ skippedFrames, base64 }, frameCount) {
-  const pcm = new Float32Array(Uint8Array.from(Buffer.from(base64, 'base64')).buffer);
-  const getChannel = (channel) =>
-    Float32Array.from({ length: frameCount }, (_, index) => pcm[2 * (skippedFrames + index) + channel]);
-  return { left: getChannel(0), right: getChannel(1) };
+/** Cuts the rooms to the frames that all of them have. A recorder's first blocks can carry a stale frame; its last do not. */
+function alignRooms(encodedRooms) {
+  const rooms = encodedRooms.map(({ roomId, endFrame, base64 }) => {
+    const pcm = new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer);
+    return { roomId, pcm, startFrame: endFrame - pcm.length / 2, endFrame };
+  });
+  const firstFrame = Math.max(...rooms.map(({ startFrame }) => startFrame));
+  const length = Math.min(...rooms.map(({ endFrame }) => endFrame)) - firstFrame;
+
+  const getChannel = ({ pcm, startFrame }, channel) =>
+    Float32Array.from({ length }, (_, index) => pcm[2 * (firstFrame - startFrame + index) + channel]);
+  return Object.fromEntries(
+    rooms.map((room) => [room.roomId, { left: getChannel(room, 0), right: getChannel(room, 1) }]),
+  );
 }
 
 /**
@@ -49,8 +57,7 @@ function decodeChannels({ skippedFrames, base64 }, frameCount) {
 export async function recordRooms(page, durationMs, action) {
   const recorder = await page.evaluateHandle(startInPage);
   await action?.();
-  const { sampleRate, frameCount, rooms } = await recorder.evaluate(({ finish }, ms) => finish(ms), durationMs);
+  const { sampleRate, rooms } = await recorder.evaluate(({ finish }, ms) => finish(ms), durationMs);
   await recorder.dispose();
-  const entries = Object.entries(rooms).map(([roomId, room]) => [roomId, decodeChannels(room, frameCount)]);
-  return { sampleRate, ...Object.fromEntries(entries) };
+  return { sampleRate, ...alignRooms(rooms) };
 }
