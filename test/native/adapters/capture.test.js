@@ -76,6 +76,13 @@ test('a phone whose mute silences the capture shares unmuted, and does not play 
   assert.deepEqual(ports.trimStore.getState(), { gain: 0, isMuteUnsupported: true });
 });
 
+test('a phone that ignores the mute keeps its volume keys, and does not play along', async () => {
+  const { state, time, ports } = await startCapture({ doesIgnoreMute: true });
+  await time.advance(1000);
+  assert.equal(state.areVolumeKeysHeld, false);
+  assert.deepEqual(ports.trimStore.getState(), { gain: 0, isMuteUnsupported: true });
+});
+
 test('short sounds with silence between them are not blamed on the mute', async () => {
   const { state, time, ports } = await startCapture({ isCaptureBlocked: true });
   for (let soundCount = 0; soundCount < 5; soundCount += 1) {

@@ -64,7 +64,8 @@ export function createScriptedCapture({ time, state, addListener, emit }) {
       mediaDb: state.mediaDb,
       alarmDb: 0,
     }),
-    setMediaMuted: (isMuted) => Object.assign(state, { isMuted, isMutedByApp: isMuted }),
+    setMediaMuted: (isMuted) =>
+      Object.assign(state, { isMuted: isMuted && !state.doesIgnoreMute, isMutedByApp: isMuted }),
     setVolumeKeysHeld: (isHeld) => (state.areVolumeKeysHeld = isHeld),
     sendMediaKey(command) {
       // As on Android, the session that holds the volume keys would get the key.

@@ -4,21 +4,24 @@ const BLOCKED_AFTER_US = 5_000_000;
 const MUTE_EFFECT_US = 400_000;
 /** Music can stop and start with the mute once by coincidence. */
 const MAX_MUTE_FAILURE_COUNT = 2;
+/** A second of polls. A finger on the system's volume slider can undo one or two. */
+const MAX_IGNORED_MUTE_COUNT = 4;
 
 /**
  * Decides when the original is muted. Android reports neither that an app blocks capture nor that muting silences the
  * capture on this phone, so both are inferred from zeros while a player is active.
  */
-export function createCaptureMonitor({ setMuted, onBlocked, onMuteUnsupported }) {
+export function createCaptureMonitor({ setMuted, readMuted, onBlocked, onMuteUnsupported }) {
   let isMuted = false;
   let muteChangeTimeUs = -Infinity;
   let isProbingMute = false;
   let muteFailureCount = 0;
+  let ignoredMuteCount = 0;
   let isBlocked = false;
   let lastSoundTimeUs = -Infinity;
   let playerActiveSinceUs = null;
 
-  const canMute = () => muteFailureCount < MAX_MUTE_FAILURE_COUNT;
+  const canMute = () => muteFailureCount < MAX_MUTE_FAILURE_COUNT && ignoredMuteCount < MAX_IGNORED_MUTE_COUNT;
 
   function changeMute(shouldMute, nowUs) {
     if (shouldMute === isMuted) return;
@@ -65,5 +68,15 @@ export function createCaptureMonitor({ setMuted, onBlocked, onMuteUnsupported })
     }
   }
 
-  return { handleSound, handlePlayerState, isMuted: () => isMuted };
+  /** Call a few times a second: the system's volume panel lifts the mute, and some phones ignore it. */
+  function enforceMute(nowUs) {
+    if (!isMuted || readMuted()) return;
+    setMuted(true);
+    ignoredMuteCount = readMuted() ? 0 : ignoredMuteCount + 1;
+    if (canMute()) return;
+    changeMute(false, nowUs);
+    onMuteUnsupported();
+  }
+
+  return { handleSound, handlePlayerState, enforceMute, isMuted: () => isMuted };
 }

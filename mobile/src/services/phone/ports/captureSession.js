@@ -20,6 +20,7 @@ function hasSound(pcm) {
 export function startCaptureSession({ native, clock, mediaKeys, trimStore }, listeners) {
   const monitor = createCaptureMonitor({
     setMuted: (isMuted) => native.capture.setMediaMuted(isMuted),
+    readMuted: () => native.capture.getMediaVolume().isMuted,
     onBlocked: listeners.onBlocked,
     // The original stays audible, so playing along would be an echo.
     onMuteUnsupported: () => trimStore.setState({ gain: 0, isMuteUnsupported: true }),
@@ -48,8 +49,7 @@ export function startCaptureSession({ native, clock, mediaKeys, trimStore }, lis
     const isSharedPlayerActive = isPlayerActive && !isInCall;
     monitor.handlePlayerState(isSharedPlayerActive, clock.getTimeUs());
     mediaKeys.setVolumeKeysHeld(isSharedPlayerActive && monitor.isMuted());
-    // The system's volume panel and some Bluetooth devices lift the mute.
-    if (monitor.isMuted() && !native.capture.getMediaVolume().isMuted) native.capture.setMediaMuted(true);
+    monitor.enforceMute(clock.getTimeUs());
   }
 
   const stopPolling = clock.startTicks(POLL_INTERVAL_MS, pollSystem);
