@@ -1,4 +1,4 @@
-// Draws the app's icons into mobile/assets from mobile/assets/mark.json. Run: node dev/drawIcons.mjs
+// Draws the app's icons from mobile/assets/mark.json. Run: node dev/drawIcons.mjs
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
@@ -12,6 +12,8 @@ const mark = JSON.parse(readFileSync(new URL('mark.json', ASSETS_URL), 'utf8'));
 const BACKGROUND = 'radial-gradient(circle at 50% 0%, #9333EA, #4C1D95 55%, #1A0A2E 110%)';
 /** Android masks an adaptive icon to a circle of 66/108 of its width, which a mark of this width fits. */
 const ADAPTIVE_MARK_SCALE = 0.46;
+/** macOS tints a black template image to suit the menu bar. */
+const MENU_BAR_ICON = { markScale: 1, outlineColor: '#000000', accentColor: '#000000' };
 
 const ICONS = {
   'icon.png': { sizePx: 1024, markScale: 0.64, background: BACKGROUND },
@@ -19,6 +21,8 @@ const ICONS = {
   'adaptive-icon-monochrome.png': { sizePx: 1024, markScale: ADAPTIVE_MARK_SCALE, accentColor: '#FFFFFF' },
   'splash-icon.png': { sizePx: 1024, markScale: 0.6, outlineColor: '#C084FC' },
   'favicon.png': { sizePx: 96, markScale: 0.74, background: BACKGROUND, cornerRadius: '22%' },
+  '../../desktop/shell/icons/trayTemplate.png': { sizePx: 18, ...MENU_BAR_ICON },
+  '../../desktop/shell/icons/trayTemplate@2x.png': { sizePx: 36, ...MENU_BAR_ICON },
 };
 
 const createIconHtml = ({

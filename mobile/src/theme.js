@@ -83,7 +83,7 @@ export const PALETTES = {
     glow: 'rgba(124,58,237,0.3)',
     shadow: 'rgba(46,16,101,0.18)',
     tints: {
-      brand: '#EDE7FE',
+      brand: 'rgba(124,58,237,0.11)',
       accent: '#DDF4F9',
       good: '#DCF6EA',
       warning: '#FEF1D6',
@@ -91,7 +91,7 @@ export const PALETTES = {
       neutral: '#ECEAF5',
     },
     inks: {
-      brand: '#6D28D9',
+      brand: '#6423CE',
       accent: '#155E75',
       good: '#066649',
       warning: '#92400E',

@@ -40,6 +40,12 @@ describe('Slider', () => {
     expect(getSlider()).toHaveAccessibilityValue({ now: 50 });
   });
 
+  test('draws 0 in the middle of a signed range', async () => {
+    await screen.rerenderAsync(<Slider label="Volume" value={0} min={-10} max={10} onChange={onChange} />);
+
+    expect(screen.UNSAFE_getByType(NativeSlider).props).toMatchObject({ minimumValue: 0, value: 10, maximumValue: 20 });
+  });
+
   test('sends a pending value when it is unmounted', async () => {
     dragThrough([51, 70]);
     await screen.unmountAsync();

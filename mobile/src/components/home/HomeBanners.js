@@ -73,13 +73,19 @@ function OutputBanner() {
 export function HomeBanners({ role }) {
   const { t } = useTranslation('home');
   const isCaptureBlocked = useDeviceStore('session', ({ source }) => source?.state === 'captureBlocked');
+  // A system whose silence has another cause has texts of its own, as an i18next context.
+  const context = useDeviceStore('identity', (identity) => identity.platform);
   const hasSession = role !== 'idle';
 
   return (
     <>
       <NetworkBanner hasSession={hasSession} />
       {isCaptureBlocked && (
-        <Banner icon="ban" title={t('banners.captureBlocked.title')} message={t('banners.captureBlocked.message')} />
+        <Banner
+          icon="ban"
+          title={t('banners.captureBlocked.title', { context })}
+          message={t('banners.captureBlocked.message', { context })}
+        />
       )}
       {hasSession && <OutputBanner />}
     </>

@@ -51,7 +51,7 @@ function BootSwitch() {
   return (
     <Card isList>
       <SwitchRow
-        label={t('keepReady.boot.label')}
+        label={t('settings:boot.label')}
         value={startOnBoot}
         onValueChange={(isOn) => runCommand('updateSettings', { startOnBoot: isOn })}
       />

@@ -40,7 +40,7 @@ export function QuickStartCard() {
       {groupList.map(({ id, name, speakers }) => (
         <Row
           key={id}
-          icon="grid-outline"
+          icon="albums-outline"
           label={name}
           description={listNames(speakers.map((speaker) => speaker.deviceId))}
           aria-label={t('common:namedAction', { action: t('start.group'), name })}

@@ -80,7 +80,7 @@ export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
               />
             </View>
           </View>
-          <RoomFigures roomId={roomId} style={styles.figures} />
+          <RoomFigures roomId={roomId} style={[styles.figures, !isTextOnly && styles.figuresUnderName]} />
           <VolumeControl roomId={roomId} name={name} label={nameAction(t('room.volume'))} />
           <RoomStatus roomId={roomId} />
         </View>
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   fullWidth: { flexBasis: '100%' },
   name: { maxWidth: '100%', marginRight: 2 },
   buttons: { flexDirection: 'row', alignSelf: 'flex-start' },
-  figures: { marginTop: -6, paddingHorizontal: 10, pointerEvents: 'none' },
+  figures: { paddingHorizontal: 10, pointerEvents: 'none' },
+  figuresUnderName: { marginTop: -6 },
   status: { paddingHorizontal: SPACING.md, paddingBottom: 10 },
 });

@@ -43,7 +43,7 @@ export function SessionMenu({ onClose }) {
     <Sheet title={t('menu.title')} onClose={onClose}>
       <Card isList>
         {canRecord && renderRow('tune', 'sparkles-outline')}
-        {renderRow('groups', 'grid-outline')}
+        {renderRow('groups', 'albums-outline')}
         {renderRow('stereoPair', 'swap-horizontal')}
         <SleepTimerRow sleepEndsAt={sleepEndsAt} onPress={() => setSheetName('sleepTimer')} />
       </Card>

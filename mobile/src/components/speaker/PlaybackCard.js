@@ -84,11 +84,10 @@ const styles = StyleSheet.create({
   volume: { marginHorizontal: -10 },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  figures: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  figures: { flex: 1, paddingVertical: SPACING.xs },
 });

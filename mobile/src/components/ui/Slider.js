@@ -73,13 +73,14 @@ export function Slider({
         style={[styles.control, (isDimmed || isDisabled) && styles.dimmed]}
       >
         <View aria-hidden>
+          {/* The library reads a value of 0 as "unset" and shows the minimum, so its range must start at 0. */}
           <NativeSlider
-            value={shownValue}
-            minimumValue={min}
-            maximumValue={max}
+            value={shownValue - min}
+            minimumValue={0}
+            maximumValue={max - min}
             step={step}
             disabled={Boolean(isDisabled)}
-            onValueChange={moveTo}
+            onValueChange={(distanceFromMin) => moveTo(min + distanceFromMin)}
             minimumTrackTintColor={activeColor}
             maximumTrackTintColor={colors.track}
             thumbTintColor={activeColor}
