@@ -3,16 +3,17 @@ import { deviceIdSchema } from '@roomchoir/core';
 import { foldName } from './names.js';
 import { loadPinnedNames } from './pinnedNames.js';
 
+const INVITABLE_STATES = ['available', 'declined'];
 const RETRY_NOTICE_CODES = ['speakerBusy', 'speakerUnreachable', 'speakerLost'];
 const RETRY_DELAY_MS = 3000;
 
 /**
  * Carries out `--share`: keeps this device the source, and invites each named speaker whenever it appears. A speaker
- * that declines, leaves or is removed is not asked again until it has been away.
+ * that declines, leaves or is removed is not asked again until it has restarted or been away.
  */
 export async function createAutoShare({ device: { stores, commands }, storage, printLine, onError }) {
   const pinnedNames = await loadPinnedNames({ storage, onError });
-  /** By folded name or id. Each is `{ text, isInvitationDue, warning }`. */
+  /** By folded name or id. Each is `{ text, isInvitationDue, instanceId, warning }`. */
   const targets = new Map();
 
   const cancel = () => targets.clear();
@@ -46,7 +47,9 @@ export async function createAutoShare({ device: { stores, commands }, storage, p
     if (!source || source.state === 'starting' || source.isWaitingForNetwork) return;
     for (const target of targets.values()) {
       const peer = findPeer(target);
-      const shouldInvite = target.isInvitationDue && ['available', 'declined'].includes(peer?.state);
+      const hasRestarted = peer?.instanceId !== target.instanceId;
+      const shouldInvite = (target.isInvitationDue || hasRestarted) && INVITABLE_STATES.includes(peer?.state);
+      target.instanceId = peer?.instanceId;
       target.isInvitationDue = !peer || peer.state === 'lost';
       if (shouldInvite) commands.inviteSpeaker(peer.id).catch(onError);
     }

@@ -18,7 +18,7 @@ const IGNORED_PATTERNS = ['**/node_modules/**', '**/__tests__/**'];
 /** The phone app's settings apply to the window too. A later file overrides an earlier one. */
 const SETTINGS_FILES = ['mobile/.env', 'mobile/.env.local'];
 const HASH_FILE_NAME = '.source-hash';
-const PROGRESS_INTERVAL_MS = 3000;
+const PROGRESS_INTERVAL_MS = 5000;
 
 const readOptionalFile = async (filePath) => (existsSync(filePath) ? readFile(filePath, 'utf8') : '');
 
@@ -49,8 +49,7 @@ async function runExpoExport({ outputDirectory, publicSettings, printLine }) {
 
   const startTimeMs = performance.now();
   const progressTimer = setInterval(() => {
-    const percent = [...log.matchAll(/(\d+)\.\d%/g)].at(-1)?.[1] ?? 0;
-    printLine(`Building the window: ${percent} %, ${Math.round((performance.now() - startTimeMs) / 1000)} s`);
+    printLine(`Still building the window: ${Math.round((performance.now() - startTimeMs) / 1000)} s`);
   }, PROGRESS_INTERVAL_MS);
   const stopExpo = () => expo.kill();
   process.once('exit', stopExpo);

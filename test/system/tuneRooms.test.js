@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { addDelayedSink } from './rig/delayedSink.js';
 import { createRig } from './rig/index.js';
 import { waitUntil } from './rig/processes.js';
 import { SAMPLE_RATE } from './rig/recording.js';
@@ -11,14 +12,6 @@ import { SAMPLE_RATE } from './rig/recording.js';
 const HIDDEN_DELAYS_MS = [0, 180, 37, 400, 5];
 const CLICK_INTERVAL_FRAMES = SAMPLE_RATE;
 const CLICK_COUNT = 150;
-
-/** A sink in front of the room's own. PulseAudio does not count a LADSPA plugin's delay in the latency it reports. */
-async function addDelayedSink(rig, roomName, delayMs) {
-  const sinkName = `${roomName}-delayed`;
-  const options = `sink_name=${sinkName} sink_master=${roomName} plugin=delay label=delay_5s control=${delayMs / 1000},1`;
-  await rig.runProgram(['pactl', 'load-module', 'module-ladspa-sink', options]);
-  return sinkName;
-}
 
 async function playClicks(rig) {
   const pcm = new Int16Array(2 * CLICK_INTERVAL_FRAMES * CLICK_COUNT);
