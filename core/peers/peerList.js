@@ -9,9 +9,19 @@ function getUpdateNeeded(version) {
   return version > PROTOCOL_VERSION ? 'self' : 'peer';
 }
 
-function describePeer({ id, name, platform, role, endpoint, lastSeenAt, isLost, version }) {
+function describePeer({ id, instanceId, name, platform, role, endpoint, lastSeenAt, isLost, version }) {
   const state = isLost ? 'lost' : 'available';
-  return { id, name, platform, role, ...endpoint, lastSeenAt, state, updateNeeded: getUpdateNeeded(version) };
+  return {
+    id,
+    instanceId,
+    name,
+    platform,
+    role,
+    ...endpoint,
+    lastSeenAt,
+    state,
+    updateNeeded: getUpdateNeeded(version),
+  };
 }
 
 /** What a link proves of its peer, in the fields of the `peers` store. */
@@ -27,9 +37,10 @@ export function createPeerList({ stores, peerTable, getWallTimeMs }) {
     for (const [id, overrides] of Object.entries(overridesById)) {
       const peer = peers.get(id);
       if (overrides.state === 'declined' && peer?.state !== 'available') continue;
-      if (!peer && !overrides.name) continue;
-      const lastSeenAt = stores.peers.getState().byId[id]?.lastSeenAt ?? getWallTimeMs();
-      peers.set(id, { ...peer, lastSeenAt, ...overrides });
+      const isDescribedByLink = 'name' in overrides;
+      const { instanceId = null, lastSeenAt = getWallTimeMs() } = stores.peers.getState().byId[id] ?? {};
+      if (isDescribedByLink) peers.set(id, { instanceId, lastSeenAt, ...overrides });
+      else if (peer) peers.set(id, { ...peer, ...overrides });
     }
     return [...peers.values()];
   }

@@ -1,3 +1,5 @@
+import base64 from 'base64-js';
+
 import { isSameEndpoint } from '../model/endpoint.js';
 import { PEER_LOST_TIMEOUT_MS } from '../model/limits.js';
 import { areBytesEqual } from '../protocol/bytes.js';
@@ -48,7 +50,8 @@ export function createPeerTable({ stores, scheduler, savedDevices, getWallTimeMs
     if (isResponsive(id) && !isSameEndpoint(peers.get(id).endpoint, endpoint)) return;
     if (!tryReserveEntry(id)) return;
     const times = { heardMs: scheduler.getTimeMs(), lastSeenAt: getWallTimeMs() };
-    peers.set(id, { ...heartbeat, ...times, id, endpoint, body: new Uint8Array(body), isLost: false });
+    const instanceId = base64.fromByteArray(heartbeat.instanceId);
+    peers.set(id, { ...heartbeat, ...times, id, instanceId, endpoint, body: new Uint8Array(body), isLost: false });
     onChange();
   }
 

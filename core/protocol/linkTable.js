@@ -13,7 +13,7 @@ const CLOSE_REPLY_RATE = { burstCount: 32, refillMs: 50 };
  * out of range learns at once that the conversation is over.
  */
 export function createLinkTable(context) {
-  const { ports, scheduler } = context;
+  const { ports, stores, scheduler } = context;
   const links = new Map();
   const closeDatagrams = new Map();
   const pendingRepeats = new Set();
@@ -54,6 +54,11 @@ export function createLinkTable(context) {
     links.forEach((link) => link.close('stopped'));
     pendingRepeats.forEach((sendRepeat) => sendRepeat());
   }
+
+  // A frame from the new address is what moves the peer's end of a link.
+  stores.network.subscribe(({ addresses }, previous) => {
+    if (addresses !== previous.addresses) links.forEach((link) => link.send('ping', {}));
+  });
 
   return {
     add,

@@ -2,9 +2,6 @@ import { convertVolumeToGain } from '../output/volume.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { SESSION_POLL_INTERVAL_MS } from './timing.js';
 
-/** Following a reported latency costs a crossfade, so its noise, which stays under a green dot's 5 ms, is ignored. */
-const LATENCY_TOLERANCE_MS = 5;
-
 /**
  * This device's own room for the length of one session, as source or as speaker. `getSessionGain()` is the part of the
  * gain that the source decides for all rooms, and `onChange()` is called when `getStatus()` may have changed.
@@ -78,7 +75,7 @@ export function createLocalRoom(context, { usage, initialConfig, getSessionGain,
   function poll() {
     applyGain(SESSION_POLL_INTERVAL_MS);
     const ring = output.getRing();
-    if (ring && Math.abs(ring.getReportedLatencyMs() - reportedLatencyMs) > LATENCY_TOLERANCE_MS) handleRingChange();
+    if (ring && ring.getReportedLatencyMs() !== reportedLatencyMs) handleRingChange();
   }
 
   const unsubscribers = [

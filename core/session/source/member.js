@@ -2,10 +2,11 @@ import { pickKeys } from '../../model/collections.js';
 import { PEER_LOST_TIMEOUT_MS } from '../../model/limits.js';
 import { roomChangesSchema } from '../../model/schemas.js';
 import { describeLinkPeer } from '../../peers/peerList.js';
-import { areBytesEqual } from '../../protocol/bytes.js';
 import { createSleepTimer } from '../sleepTimer.js';
-import { OUTAGE_SILENCE_MS, REDIRECT_SILENCE_US } from '../timing.js';
+import { OUTAGE_SILENCE_MS } from '../timing.js';
 
+/** While reports arrive, audio follows them, wherever a control datagram came from. This is three of them. */
+const REDIRECT_SILENCE_US = 300_000;
 const EDITABLE_FIELDS = Object.keys(roomChangesSchema.shape);
 
 /**
@@ -71,7 +72,7 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
 
   function hasRestarted() {
     const peer = peerTable.get(id);
-    return instanceId !== null && peerTable.isResponsive(id) && !areBytesEqual(peer.instanceId, instanceId);
+    return instanceId !== null && peerTable.isResponsive(id) && peer.instanceId !== instanceId;
   }
 
   function poll() {

@@ -23,7 +23,7 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
   let sourcePlaysAlong = stores.preferences.getState().sourcePlaysAlong;
   let isCaptureBlocked = false;
   let disconnectedMs = null;
-  let pauseDeadlineMs = -Infinity;
+  let sleepEndedMs = null;
 
   const sender = createStreamSender({
     ports,
@@ -85,6 +85,7 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
 
   function setPlaysAlong(playsAlong) {
     sourcePlaysAlong = playsAlong;
+    sleepEndedMs = null;
     sender.setLocalAudible(playsAlong);
     room.applyGain();
     publish();
@@ -119,19 +120,27 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
       members.removeAll('sleepTimer');
       setSleepRemainingMs(null);
       ports.media?.sendCommand('pause');
-      if (ports.media) pauseDeadlineMs = scheduler.getTimeMs() + PAUSE_TIMEOUT_MS;
+      sleepEndedMs = scheduler.getTimeMs();
     }
     postNotice('sleepTimerEnded');
   }
 
-  function poll() {
+  function stopWhenDue() {
     const nowMs = scheduler.getTimeMs();
+    if (sleepEndedMs !== null) {
+      const hasPaused = nowMs - sleepEndedMs < PAUSE_TIMEOUT_MS && stores.stats.getState().level === 0;
+      if (ports.media && hasPaused) stopSharing();
+    } else if (disconnectedMs !== null && nowMs - disconnectedMs >= REJOIN_TIMEOUT_MS) {
+      stopSharing('networkLost');
+    }
+  }
+
+  function poll() {
     members.poll();
     room.poll();
     view.publishStats();
     if (sleepTimer.hasEnded() || room.sleepTimer.hasEnded()) handleSleepTimerEnd();
-    else if (nowMs < pauseDeadlineMs && stores.stats.getState().level === 0) stopSharing();
-    else if (disconnectedMs !== null && nowMs - disconnectedMs >= REJOIN_TIMEOUT_MS) stopSharing('networkLost');
+    else stopWhenDue();
   }
 
   const cleanups = [

@@ -6,7 +6,7 @@ import { createStreamReceiver } from '../../stream/receiver.js';
 import { createLocalRoom } from '../localRoom.js';
 import { publishIdle } from '../publishIdle.js';
 import { createSleepTimer } from '../sleepTimer.js';
-import { OUTAGE_SILENCE_MS, REDIRECT_SILENCE_US, SESSION_POLL_INTERVAL_MS } from '../timing.js';
+import { OUTAGE_SILENCE_MS, SESSION_POLL_INTERVAL_MS } from '../timing.js';
 
 /** Plays for the host of `link`, who has this device's consent. Holds `sessions.speaker` until it ends. */
 export function startSpeakerSession(context, link, invitation) {
@@ -105,7 +105,7 @@ export function startSpeakerSession(context, link, invitation) {
 
   function pollReceiver() {
     link.reportStreamSilence(receiver.getSilenceUs());
-    if (receiver.getSilenceUs() > REDIRECT_SILENCE_US) receiver.setEndpoint(link.getEndpoint());
+    receiver.setEndpoint(link.getEndpoint());
     const { level, bufferMs, state, room: roomStats } = receiver.getStats();
     const byId = { [context.getSelfId()]: { ...roomStats, latencyMs: room.getStatus().latencyMs } };
     streamState = state;

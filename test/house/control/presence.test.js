@@ -6,6 +6,7 @@ import {
   assertNear,
   createRooms,
   getPeer,
+  getRoomStats,
   recordDatagrams,
   trackValues,
   waitForHeartbeat,
@@ -55,6 +56,28 @@ test('an idle device sends each peer one datagram every 3 s', async () => {
   const datagrams = await recordDatagrams(house, () => house.run(60));
   assertNear(datagrams.filter(({ fromName }) => fromName === room.name).length, 20, 1, 'datagram count');
 });
+
+test('a peer that restarts gets a new instance id', async () => {
+  const { house, room, other } = await createPair();
+  const { instanceId } = getPeer(room, other);
+  await other.restart();
+  await house.run(1);
+  assert.notEqual(getPeer(room, other).instanceId, instanceId);
+});
+
+for (const [movedRole, otherRole] of [
+  ['source', 'speaker'],
+  ['speaker', 'source'],
+]) {
+  test(`a ${movedRole} whose address changes with no outage is followed in both directions`, async () => {
+    const session = await startShortSession();
+    const { house, source, speaker } = session;
+    session[movedRole].wifi.setAddresses(['192.168.1.77']);
+    await house.run(3);
+    assert.equal(getPeer(session[otherRole], session[movedRole]).address, '192.168.1.77');
+    assert.equal(getRoomStats(source, speaker).health, 'green');
+  });
+}
 
 test('an alias replaces the name in the list', async () => {
   const { room, other } = await createPair();

@@ -58,6 +58,13 @@ for (const [description, hasMedia] of [
   });
 }
 
+test('a source that a timer silenced keeps its capture when the Wi-Fi goes off for the night', async () => {
+  const session = await runTimer({ source: { hasMedia: false }, remainingSeconds: -1 });
+  session.source.wifi.setConnected(false);
+  await runWithoutMusic(session, 40);
+  assert.equal(session.source.capture.isActive(), true);
+});
+
 test("a timer for the source's own room leaves it silent while the speakers play", async () => {
   const { house, source, speaker } = await runTimer({ getRoomId: ({ source }) => source.id, remainingSeconds: 0.2 });
   assertAtMost(await measurePeak(house, source, 2), 0.0001, "Lounge's peak");
