@@ -30,6 +30,10 @@ export function createJitterBuffer() {
     if (index > newestIndex) newestIndex = index;
   }
 
+  function dropChunks() {
+    for (const slot of slots) slot.index = NaN;
+  }
+
   /** The earliest chunk that ends after `captureTimeUs`, or null. */
   function findChunk(captureTimeUs) {
     let found = null;
@@ -69,6 +73,7 @@ export function createJitterBuffer() {
 
   return {
     addChunk,
+    dropChunks,
     getPeak,
     findChunk,
     readFrames,

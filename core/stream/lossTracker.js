@@ -3,8 +3,8 @@ import { MAX_MISSING_COUNT } from './reportPayload.js';
 
 /** One second of chunks; older ones cannot arrive in time with any buffer. */
 const MAX_TRACKED_COUNT = 200;
-/** Requests are lost in bursts too, so a chunk is asked for up to this many times while it can still be played. */
-const MAX_REQUEST_COUNT = 16;
+/** Requests are lost in bursts too, so one is repeated after this share of the time that its chunk has left. */
+const REQUEST_INTERVAL_SHARE = 1 / 20;
 export const MIN_REQUEST_INTERVAL_US = 8000;
 /** Loss is averaged over about this many chunks, one second. */
 const LOSS_WINDOW_COUNT = 200;
@@ -69,12 +69,13 @@ export function createLossTracker() {
     return earliestTimeUs;
   }
 
-  function takeDueChunkIds(maxAgeUs, nowUs) {
-    const intervalUs = Math.max(MIN_REQUEST_INTERVAL_US, maxAgeUs / MAX_REQUEST_COUNT);
+  /** A chunk captured at `expiryTimeUs` has no time left. */
+  function takeDueChunkIds(expiryTimeUs, nowUs) {
     const chunkIds = [];
     for (const [index, entry] of missing) {
       if (chunkIds.length === MAX_MISSING_COUNT) break;
-      if (nowUs - entry.requestTimeUs < intervalUs) continue;
+      const intervalUs = (entry.captureTimeUs - expiryTimeUs) * REQUEST_INTERVAL_SHARE;
+      if (nowUs - entry.requestTimeUs < Math.max(MIN_REQUEST_INTERVAL_US, intervalUs)) continue;
       entry.requestTimeUs = nowUs;
       chunkIds.push((newestId + index - newestIndex) >>> 0);
     }

@@ -69,9 +69,9 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
       return NO_CHUNK_IDS;
     }
     const sourceTimeUs = sourceClock.toSourceTime(nowUs);
-    const maxAgeUs = room.getMaxAgeUs(nowUs);
-    room.recordAge(sourceTimeUs - losses.expireBefore(sourceTimeUs - maxAgeUs), nowUs);
-    return losses.takeDueChunkIds(maxAgeUs, nowUs);
+    const expiryTimeUs = sourceTimeUs - room.getMaxAgeUs(nowUs);
+    room.recordAge(sourceTimeUs - losses.expireBefore(expiryTimeUs), nowUs);
+    return losses.takeDueChunkIds(expiryTimeUs, nowUs);
   }
 
   function sendReportIfDue() {

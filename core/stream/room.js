@@ -12,6 +12,7 @@ export function createRoom({ clock, sourceClock }) {
   const timeline = createBufferTimeline();
   const feed = { jitterBuffer, timeline, sourceClock };
   let player = null;
+  let hasHadPlayer = false;
   let periodEndUs = -Infinity;
   let worstAgeUs = 0;
   let previousWorstAgeUs = 0;
@@ -43,6 +44,9 @@ export function createRoom({ clock, sourceClock }) {
   function setPlayer(nextPlayer) {
     if (nextPlayer === player) return;
     player?.setFeed(null);
+    // An output is reopened after sleep, and a clock that stood still would take the old chunks for fresh ones.
+    if (hasHadPlayer) jitterBuffer.dropChunks();
+    hasHadPlayer = true;
     player = nextPlayer;
     player?.setFeed(feed);
   }
