@@ -92,10 +92,14 @@ test('the tile resumes the last speakers, and shows the app only for the consent
   assert.equal(host.modules.AppState.currentState, 'background');
 });
 
-test('a tap on the tile that started the process is not lost', async () => {
-  const phone = await startScriptedPhone({ actionIds: ['share'] });
-  await phone.time.advance(500);
-  assert.equal(phone.state.isTileActive, true);
+test('a tap on the tile that starts a new process resumes the last speakers', async () => {
+  const { host, speaker, time } = await startSession();
+  await time.waitFor(host.close());
+  await time.waitUntil(() => getRole(speaker) === 'idle', 40_000);
+  const { storedItems } = host.state;
+  const newHost = await startScriptedPhone({ time, network: host.network, storedItems, actionIds: ['share'] });
+  await time.waitUntil(() => getRole(speaker) === 'speaker', 5000);
+  assert.equal(newHost.state.isTileActive, true);
 });
 
 test('the tile shares on a Wi-Fi that was joined while the app was at rest', async () => {

@@ -22,7 +22,7 @@ export async function createScriptedPorts(options) {
 /** A real device, with its adapters and its notifications, on scripted modules. */
 export async function startScriptedPhone(options) {
   const phone = createScriptedModules(options);
-  const { device } = await createPhone(phone.modules, i18n.t);
+  const { device, close } = await createPhone(phone.modules, i18n.t);
 
   function sendAction(actionId) {
     phone.state.actionIds.push(actionId);
@@ -37,6 +37,7 @@ export async function startScriptedPhone(options) {
 
   return {
     ...phone,
+    close,
     sendAction,
     tapAction,
     id: device.stores.identity.getState().id,
