@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createError, parseChanges, parseInput } from '../model/errors.js';
 import { REMOTE_COMMANDS } from '../model/limits.js';
 import { deviceIdSchema, roomChangesSchema, sleepMinutesSchema, volumeSchema } from '../model/schemas.js';
+import { updateStore } from '../stores/updateStore.js';
 import { requireRoomId, requireSource } from './guards.js';
 
 const sleepMessageSchema = z.object({ minutes: sleepMinutesSchema.nullable() });
@@ -19,6 +20,12 @@ export function createRoomCommands(context) {
     const roomId = requireRoomId(context, id);
     if (sessions.source) sessions.source.updateRoom(roomId, changes);
     else sessions.speaker.updateRoom(changes);
+  }
+
+  /** It is a preference, so that Resume or the tile never starts louder than the house was left. */
+  function setMasterVolume(volume) {
+    requireSource(context);
+    updateStore(stores.preferences, { masterVolume: parseInput(volumeSchema, volume, 'volume') });
   }
 
   function pairStereo(unparsedLeftId, unparsedRightId) {
@@ -60,7 +67,7 @@ export function createRoomCommands(context) {
     pairStereo,
     setSleepTimer,
     sendRemoteCommand,
-    setMasterVolume: (volume) => requireSource(context).setMasterVolume(parseInput(volumeSchema, volume, 'volume')),
+    setMasterVolume,
     getSyncHistory: (roomId) => sessionStats.getHistory(parseInput(deviceIdSchema, roomId, 'roomId')),
     resumeOutput: context.output.resume,
   };

@@ -68,6 +68,7 @@ export const preferencesSchema = z.object({
   allowRemote: z.boolean(),
   sourcePlaysAlong: z.boolean(),
   localVolume: volumeSchema,
+  masterVolume: volumeSchema,
   volumeLimit: volumeSchema,
   outputDeviceId: z.string().min(1).max(512).nullable(),
 });

@@ -28,6 +28,7 @@ export function createStores({ platform, appVersion, modelName, systemLanguage }
       allowRemote: false,
       sourcePlaysAlong: true,
       localVolume: VOLUME_RANGE.max,
+      masterVolume: VOLUME_RANGE.max,
       volumeLimit: VOLUME_RANGE.max,
       outputDeviceId: null,
     },

@@ -1,6 +1,6 @@
 import { requireNetwork } from '../../commands/guards.js';
 import { createError } from '../../model/errors.js';
-import { VOLUME_RANGE, YIELD_TIMEOUT_MS } from '../../model/limits.js';
+import { YIELD_TIMEOUT_MS } from '../../model/limits.js';
 import { generateId } from '../../model/randomId.js';
 import { updateStore } from '../../stores/updateStore.js';
 import { publishIdle } from '../publishIdle.js';
@@ -34,12 +34,13 @@ export function createSharing(context) {
   }
 
   function publishStarting(header) {
+    const { sourcePlaysAlong, masterVolume } = stores.preferences.getState();
     const source = {
       ...header,
       state: 'starting',
       isWaitingForNetwork: false,
-      sourcePlaysAlong: stores.preferences.getState().sourcePlaysAlong,
-      masterVolume: VOLUME_RANGE.max,
+      sourcePlaysAlong,
+      masterVolume,
       speakerIds: [],
       rooms: {},
       sleepEndsAt: null,

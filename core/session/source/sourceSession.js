@@ -1,4 +1,4 @@
-import { REJOIN_TIMEOUT_MS, VOLUME_RANGE } from '../../model/limits.js';
+import { REJOIN_TIMEOUT_MS } from '../../model/limits.js';
 import { convertVolumeToGain } from '../../output/volume.js';
 import { updateStore } from '../../stores/updateStore.js';
 import { createStreamSender } from '../../stream/sender.js';
@@ -19,8 +19,7 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
   const { ports, stores, scheduler, capabilities, output, savedDevices, getSelfId, postNotice } = context;
   const selfId = getSelfId();
   const sleepTimer = createSleepTimer(context);
-  let masterVolume = VOLUME_RANGE.max;
-  let sourcePlaysAlong = stores.preferences.getState().sourcePlaysAlong;
+  let { masterVolume, sourcePlaysAlong } = stores.preferences.getState();
   let isCaptureBlocked = false;
   let disconnectedMs = null;
   let sleepEndedMs = null;
@@ -107,7 +106,8 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
     publish();
   }
 
-  function handlePreferencesChange({ localVolume, allowRemote }, previous) {
+  function handlePreferencesChange({ localVolume, allowRemote, masterVolume: nextMasterVolume }, previous) {
+    if (nextMasterVolume !== masterVolume) setMasterVolume(nextMasterVolume);
     if (localVolume !== room.getStatus().volume) room.update({ volume: localVolume });
     if (allowRemote !== previous.allowRemote) members.sendHostStatus();
   }
@@ -177,7 +177,6 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
     hasRoom: (roomId) => roomId === selfId || Boolean(members.get(roomId)?.getStatus()),
     sendFeatureMessage: (roomId, message) => members.get(roomId).send('feature', message),
     updateRoom,
-    setMasterVolume,
     setCaptureBlocked,
     setPlaysAlong,
     setSleepRemainingMs,

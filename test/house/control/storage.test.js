@@ -21,6 +21,7 @@ const VERSION_1_DATA = {
     allowRemote: true,
     sourcePlaysAlong: false,
     localVolume: 40,
+    masterVolume: 70,
     volumeLimit: 80,
     outputDeviceId: null,
   },

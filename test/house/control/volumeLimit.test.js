@@ -40,6 +40,16 @@ test('a master volume that was lowered while the dialog was open holds from the 
   assertAtMost(Kitchen.peak, Lounge.peak * 1.02, "Kitchen's peak");
 });
 
+test('a restarted source shares at the master volume that it was left at', async () => {
+  const { house, source, speaker, startSharing } = await startShortSession();
+  await source.commands.setMasterVolume(30);
+  await source.close();
+  await source.restart();
+  await startSharing();
+  await house.run(1);
+  assertNear(await measureLevel(house, speaker), 0.09, 0.005, 'level');
+});
+
 test("the source's card shows the limit, and cannot change it", async () => {
   const { house, source, speaker } = await startLimitedSession();
   await assert.rejects(source.commands.updateRoom(speaker.id, { volumeLimit: 100 }), { code: 'invalidInput' });
