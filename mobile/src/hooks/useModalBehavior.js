@@ -5,6 +5,8 @@ import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 export function useModalBehavior({ isActive, titleRef, onDismiss }) {
   useEffect(() => {
     if (!isActive) return undefined;
+    // The keyboard belongs to a field of the layer that was active until now.
+    Keyboard.dismiss();
     if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
     return () => Keyboard.dismiss();
   }, [isActive, titleRef]);

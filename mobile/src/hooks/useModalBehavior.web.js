@@ -1,12 +1,21 @@
 import { useEffect, useState } from 'react';
 
+const openersByPanel = new WeakMap();
+
+/** The focused element, then the openers of the dialog that holds it: a menu's row is gone when its sheet closes. */
+function listOpeners() {
+  const { activeElement } = document;
+  return [activeElement, ...(openersByPanel.get(activeElement.closest('[role=dialog]')) ?? [])];
+}
+
 /** While `isActive`, focus is inside `panelRef` and Escape calls `onDismiss`. Closing returns focus to the opener. */
 export function useModalBehavior({ isActive, isOpen, panelRef, onDismiss }) {
-  const [opener] = useState(() => document.activeElement);
+  const [openers] = useState(listOpeners);
 
   useEffect(() => {
-    if (!isOpen) opener?.focus({ preventScroll: true });
-  }, [isOpen, opener]);
+    if (isOpen) openersByPanel.set(panelRef.current, openers);
+    else openers.find((opener) => opener.isConnected && !opener.closest('[inert]'))?.focus({ preventScroll: true });
+  }, [isOpen, openers, panelRef]);
 
   useEffect(() => {
     const panel = panelRef.current;

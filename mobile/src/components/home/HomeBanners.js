@@ -36,6 +36,8 @@ function OutputBanner() {
 
   switch (pauseReason) {
     case 'routeDropped':
+      // The device clears `droppedRoute` one update before `pauseReason`.
+      if (!droppedRoute) return null;
       return (
         <Banner
           icon={getRouteIcon(droppedRoute.kind)}

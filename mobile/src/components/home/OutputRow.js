@@ -16,6 +16,7 @@ export function OutputRow() {
   const { canSelectOutput } = useDevice().capabilities;
   const { route, devices } = useDeviceStore('output');
   const outputDeviceId = useDeviceStore('preferences', (preferences) => preferences.outputDeviceId);
+  const profile = useDeviceStore('saved', ({ routeProfiles }) => routeProfiles[route.key]);
   const selectedDevice = devices.find(({ id }) => id === outputDeviceId);
 
   const options = [
@@ -33,7 +34,7 @@ export function OutputRow() {
       <Row
         icon={getRouteIcon(route.kind)}
         label={t('output.title')}
-        value={selectedDevice?.label ?? formatRouteName(t, route)}
+        value={selectedDevice?.label ?? formatRouteName(t, profile ?? route)}
         onPress={canSelectOutput ? () => setIsChoosing(true) : undefined}
       />
       {isChoosing && (

@@ -2,6 +2,7 @@ import { CHANNELS, MANUAL_OFFSET_RANGE_MS, VOLUME_RANGE } from '@roomchoir/core'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
 import { useDeviceStore } from '../../hooks/useDeviceStore';
 import { useRunCommand } from '../../hooks/useRunCommand';
 import { formatRouteName } from '../../lib/format';
@@ -12,13 +13,14 @@ import { Button, SegmentedControl, Stepper, Text } from '../ui';
 
 export function RoomAdjustments({ roomId, isOwnRoom, onOpenSheet }) {
   const { t } = useTranslation('home');
+  const { colors } = useTheme();
   const runCommand = useRunCommand();
   const room = useDeviceStore('session', ({ source }) => source?.rooms[roomId]);
   if (!room) return null;
 
   const actionProps = { variant: 'secondary', isCompact: true, style: styles.action };
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { borderColor: colors.hairline }]}>
       <View style={styles.field}>
         <Text variant="captionStrong" tone="secondary">
           {t('common:channel.label')}
@@ -78,7 +80,7 @@ export function RoomAdjustments({ roomId, isOwnRoom, onOpenSheet }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.lg, padding: SPACING.lg },
+  panel: { gap: SPACING.lg, padding: SPACING.lg, borderTopWidth: 1 },
   field: { gap: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, minWidth: '45%' },

@@ -60,7 +60,7 @@ export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
 
   return (
     <>
-      <Card isList role="group" aria-label={name} testID={`room-${roomId}`}>
+      <Card style={styles.card} role="group" aria-label={name} testID={`room-${roomId}`}>
         <View style={styles.overview}>
           <View style={styles.header}>
             <View style={[styles.title, isTextOnly && styles.fullWidth]}>
@@ -82,9 +82,9 @@ export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
           </View>
           <RoomFigures roomId={roomId} style={[styles.figures, !isTextOnly && styles.figuresUnderName]} />
           <VolumeControl roomId={roomId} name={name} label={nameAction(t('room.volume'))} />
-          <RoomStatus roomId={roomId} />
         </View>
         {isExpanded && <RoomAdjustments roomId={roomId} isOwnRoom={isOwnRoom} onOpenSheet={setSheetName} />}
+        <RoomStatus roomId={roomId} />
       </Card>
       {OpenSheet && <OpenSheet roomId={roomId} onClose={() => setSheetName(null)} />}
     </>
@@ -92,6 +92,7 @@ export const RoomCard = memo(function RoomCard({ roomId, isOwnRoom }) {
 });
 
 const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
   overview: { paddingHorizontal: 6, paddingVertical: SPACING.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: 10 },
   title: {
@@ -110,5 +111,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignSelf: 'flex-start' },
   figures: { paddingHorizontal: 10, pointerEvents: 'none' },
   figuresUnderName: { marginTop: -6 },
-  status: { paddingHorizontal: SPACING.md, paddingBottom: 10 },
+  status: { paddingHorizontal: SPACING.lg, paddingBottom: 14 },
 });

@@ -22,6 +22,9 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the range in at most this many swipes, as with Android's own sliders. */
 const MAX_SWIPE_COUNT = 20;
 
+/** react-native-web cancels a drag when an ancestor, such as a sheet, loses focus after the drag has begun. */
+const focusBeforeDrag = (event) => event.currentTarget.focus({ preventScroll: true, focusVisible: false });
+
 export function Slider({
   label,
   value,
@@ -70,6 +73,7 @@ export function Slider({
         tabIndex={isDisabled ? -1 : 0}
         onAccessibilityAction={handleAccessibilityAction}
         onKeyDown={handleKeyDown}
+        onPointerDown={focusBeforeDrag}
         style={[styles.control, (isDimmed || isDisabled) && styles.dimmed]}
       >
         <View aria-hidden>
