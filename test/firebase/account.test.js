@@ -36,6 +36,15 @@ describe('signing in', () => {
     await assert.rejects(phone.signIn(createCredentials()), { code: 'invalidCredentials' });
   });
 
+  it("is asked for again when Firebase's own session is gone at launch", async (context) => {
+    const { phone } = await createSignedUpPhone(context);
+    phone.account.close();
+    await phone.api.signOut();
+    await phone.relaunchApp();
+    const { user, errorCode } = await phone.waitForAccount((state) => state.errorCode);
+    assert.deepEqual({ user, errorCode }, { user: null, errorCode: 'sessionExpired' });
+  });
+
   it('persists across a relaunch', async (context) => {
     const { phone, userId } = await createSignedUpPhone(context);
     await phone.relaunchApp();

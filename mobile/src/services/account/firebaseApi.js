@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
@@ -28,6 +29,7 @@ function wrapErrors(request) {
 export function createFirebaseApi({ auth, functions }) {
   async function callFunction(name, data) {
     await auth.authStateReady();
+    if (!auth.currentUser) throw new FirebaseError('auth/null-user', `${name} requires a signed-in user.`);
     const callable = httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS });
     try {
       return (await callable(data)).data;

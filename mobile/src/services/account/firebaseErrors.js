@@ -10,6 +10,7 @@ const ACCOUNT_CODES_BY_FIREBASE_CODE = {
   'auth/user-disabled': 'userDisabled',
   'auth/invalid-refresh-token': 'sessionExpired',
   'auth/invalid-user-token': 'sessionExpired',
+  'auth/null-user': 'sessionExpired',
   'auth/user-token-expired': 'sessionExpired',
   'auth/network-request-failed': 'unreachable',
   'auth/timeout': 'unreachable',
