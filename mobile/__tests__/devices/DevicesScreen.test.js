@@ -114,6 +114,7 @@ describe('editing an output', () => {
     const { commands } = await renderDevices();
     commands.updateRouteProfile.mockRejectedValue({ code: 'invalidInput' });
     await saveField('Name', 'Patio');
+    expect(await screen.findByText(/can’t be used/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Patio')).toBeOnTheScreen();
   });
 });

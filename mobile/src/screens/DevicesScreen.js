@@ -22,7 +22,7 @@ export function DevicesScreen({ navigation }) {
       {isEmpty ? (
         <Card>
           <EmptyState
-            icon="albums-outline"
+            icon="phone-portrait-outline"
             title={t('empty.title')}
             message={t('empty.message')}
             tips={[t('empty.devices'), t('empty.hosts'), t('empty.outputs'), t('empty.groups')]}
