@@ -62,6 +62,7 @@ test.each([
   [{ source: { state: 'captureBlocked' }, identity: { platform: 'mac' } }, 'macOS blocks sound capture'],
   [{ source: { isWaitingForNetwork: true }, network: { isConnected: false } }, 'Waiting for Wi-Fi'],
   [{ source: { state: 'starting', rooms: {}, speakerIds: [] } }, 'Starting…'],
+  [{ system: { notifications: 'denied' } }, 'Notifications are off'],
 ])('with %j the screen says "%s"', async (states, expectedText) => {
   await renderSource(states);
 

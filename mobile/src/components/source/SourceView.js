@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { NotificationsBanner } from '../home/NotificationsBanner';
 import { PeerSection } from '../home/PeerSection';
 import { Columns, Section } from '../ui';
 import { RoomCard } from './RoomCard';
@@ -23,6 +24,7 @@ export function SourceView() {
         </Section>
       )}
       <PeerSection title={t('peer.addTitle')} speakerIds={speakerIds} />
+      <NotificationsBanner message={t('banners.notifications.whileSharing')} />
     </Columns>
   );
 }
