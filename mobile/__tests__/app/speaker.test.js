@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { ScaledView } from '../../src/components/art/ScaledView';
 import { buildSpeakerState, pressButton, SELF_ID } from '../support';
 import { renderApp } from './renderApp';
 
@@ -29,6 +30,16 @@ test('the host and a Bluetooth output are named', async () => {
 
   expect(screen.getByText('from Study')).toBeOnTheScreen();
   expect(screen.getByText('Flip 6')).toBeOnTheScreen();
+});
+
+test('the level meter grows when sound starts', async () => {
+  const device = await renderSpeaker();
+  const getScale = () => screen.UNSAFE_getAllByType(ScaledView)[0].props.scale;
+  const silentScale = getScale();
+
+  device.setState('stats', { level: 0.4 });
+
+  expect(getScale()).toBeGreaterThan(silentScale);
 });
 
 test('a speaker can unmute itself', async () => {

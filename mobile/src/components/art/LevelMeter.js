@@ -1,62 +1,58 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeContext';
-import { interpolateRange, useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { useDeviceStore } from '../../hooks/useDeviceStore';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { RADIUS } from '../../theme';
+import { ScaledView } from './ScaledView';
 
-/** Sizes are fractions of the meter's. `lagIndex` picks one of the three animated levels. */
-const BAR_WIDTH = 0.08;
+/** The outer bars and halos follow the level more slowly, so that a change spreads from the centre. */
 const BARS = [
-  { height: 0.26, lagIndex: 2 },
-  { height: 0.48, lagIndex: 1 },
-  { height: 0.68, lagIndex: 0 },
-  { height: 0.48, lagIndex: 1 },
-  { height: 0.26, lagIndex: 2 },
+  { height: '26%', durationMs: 600 },
+  { height: '48%', durationMs: 300 },
+  { height: '68%', durationMs: 120 },
+  { height: '48%', durationMs: 300 },
+  { height: '26%', durationMs: 600 },
 ];
+const HALOS = [
+  { restScale: 1.28, peakScale: 1.66, opacity: 0.08, durationMs: 600 },
+  { restScale: 1.14, peakScale: 1.33, opacity: 0.14, durationMs: 300 },
+];
+/** A twentieth of the tallest bar is about one point; a finer change is not worth a render. */
+const LEVEL_STEP_COUNT = 20;
 
-/** The stream's level from 0 to 1, followed at three speeds. With reduced motion it is only on or off. */
-function useAnimatedLevels() {
-  const isMotionReduced = useReducedMotion();
-  // The square root keeps quiet music visible.
-  const level = useDeviceStore('stats', (stats) => (isMotionReduced ? Math.sign(stats.level) : Math.sqrt(stats.level)));
-  return [
-    useAnimatedNumber(level, { durationMs: 120 }),
-    useAnimatedNumber(level, { durationMs: 300 }),
-    useAnimatedNumber(level, { durationMs: 600 }),
-  ];
-}
+/** The square root keeps quiet music visible. */
+const quantizeLevel = (level) => Math.round(Math.sqrt(level) * LEVEL_STEP_COUNT) / LEVEL_STEP_COUNT;
 
-function Halo({ level, restScale, peakScale, opacity }) {
-  const { colors } = useTheme();
-  const transform = [{ scale: interpolateRange(level, restScale, peakScale) }];
-  return <Animated.View style={[styles.halo, { backgroundColor: colors.brand, opacity, transform }]} />;
+/** Scales with the stream's level. With reduced motion the level is only on or off. */
+function LevelShape({ restScale, peakScale, ...viewProps }) {
+  const getShownLevel = useReducedMotion() ? Math.sign : quantizeLevel;
+  const level = useDeviceStore('stats', (stats) => getShownLevel(stats.level));
+  return <ScaledView scale={restScale + (peakScale - restScale) * level} {...viewProps} />;
 }
 
 /** Shows that sound is flowing. The text beside it says the same for screen readers. */
 export function LevelMeter({ size, hasHalo }) {
   const { colors } = useTheme();
-  const levels = useAnimatedLevels();
+  const styles = useStyles(createStyles);
   const tileShape = { gap: size * 0.06, borderRadius: hasHalo ? size / 2 : size * 0.3 };
 
   return (
     <View aria-hidden testID="level-meter" style={{ width: size, height: size }}>
-      {hasHalo && <Halo level={levels[2]} restScale={1.28} peakScale={1.66} opacity={0.08} />}
-      {hasHalo && <Halo level={levels[1]} restScale={1.14} peakScale={1.33} opacity={0.14} />}
+      {hasHalo &&
+        HALOS.map(({ opacity, ...halo }, haloIndex) => (
+          <LevelShape key={haloIndex} transformName="scale" style={[styles.halo, { opacity }]} {...halo} />
+        ))}
       <LinearGradient colors={colors.buttonGradient} start={[0, 1]} end={[1, 0]} style={[styles.tile, tileShape]}>
-        {BARS.map(({ height, lagIndex }, barIndex) => (
-          <Animated.View
+        {BARS.map(({ height, durationMs }, barIndex) => (
+          <LevelShape
             key={barIndex}
-            style={{
-              width: size * BAR_WIDTH,
-              height: size * height,
-              borderRadius: size * BAR_WIDTH,
-              backgroundColor: colors.onButton,
-              transform: [{ scaleY: interpolateRange(levels[lagIndex], 0.35, 1) }],
-              opacity: interpolateRange(levels[lagIndex], 0.6, 1),
-            }}
+            transformName="scaleY"
+            restScale={0.3}
+            peakScale={1}
+            durationMs={durationMs}
+            style={[styles.bar, { height }]}
           />
         ))}
       </LinearGradient>
@@ -64,7 +60,9 @@ export function LevelMeter({ size, hasHalo }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  halo: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    tile: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+    bar: { width: '8%', borderRadius: RADIUS.pill, backgroundColor: colors.onButton },
+    halo: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, backgroundColor: colors.brand },
+  });
