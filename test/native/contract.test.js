@@ -97,6 +97,14 @@ test('the adapters listen to each event, and no other', () => {
   assert.deepEqual(findAll(adapterText, /addListener\('(\w+)'/g).sort(), expectedNames.sort());
 });
 
+// Expo's JNI layer dereferences a synchronous result of any other type without a check for null.
+for (const functionName of ['open', 'readRingPosition']) {
+  test(`${functionName}, which can return null, has the result type Any? in Kotlin`, () => {
+    const pattern = new RegExp(`\\bFunction<Any\\?,.+>\\("${functionName}"\\)`);
+    assert.ok(readSources(NATIVE_SOURCES.android).some(({ text }) => pattern.test(text)));
+  });
+}
+
 test('the service starts the headless task that the entry point registers', () => {
   const sources = readSources(['mobile/modules/roomchoir/index.js', 'mobile/modules/**/RoomchoirService.kt']);
   const [kotlinName, javaScriptName] = sources.map(({ text }) => /SERVICE_TASK_NAME = .(\w+)/.exec(text)[1]);
