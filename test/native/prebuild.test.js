@@ -21,6 +21,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_CONNECTED_DEVICE',
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'FOREGROUND_SERVICE_MEDIA_PROJECTION',
+  'FOREGROUND_SERVICE_MICROPHONE',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'POST_NOTIFICATIONS',
@@ -81,10 +82,16 @@ test('the Android app asks for each permission that it needs, and no other', () 
   assert.deepEqual([...names].sort(), EXPECTED_ANDROID_PERMISSIONS);
 });
 
-test('the foreground service declares the three types that it takes', () => {
-  const service = listOwnComponents().find((component) => getName(component).endsWith('.RoomchoirService'));
-  assert.equal(service.$['android:foregroundServiceType'], 'connectedDevice|mediaPlayback|mediaProjection');
-});
+const EXPECTED_SERVICE_TYPES = {
+  RoomchoirService: 'connectedDevice|mediaPlayback',
+  CaptureService: 'mediaProjection|microphone',
+};
+for (const [className, types] of Object.entries(EXPECTED_SERVICE_TYPES)) {
+  test(`${className} declares the foreground service types that it takes`, () => {
+    const service = listOwnComponents().find((component) => getName(component).endsWith(`.${className}`));
+    assert.equal(service.$['android:foregroundServiceType'], types);
+  });
+}
 
 test('only the tile is exported, and only to the system', () => {
   const exportedComponents = listOwnComponents().filter((component) => component.$['android:exported'] !== 'false');

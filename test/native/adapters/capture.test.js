@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createScriptedPorts } from '../support/phones.js';
+import { createScriptedPorts, startScriptedPhone } from '../support/phones.js';
 import { BLOCKED, DENIED } from '../support/scriptedModules.js';
 
 async function startCapture(options) {
@@ -12,6 +12,14 @@ async function startCapture(options) {
   await phone.time.advance(1000);
   phone.state.originalAudibleMs = 0;
   return { ...phone, calls };
+}
+
+async function revokeDuringCall() {
+  const phone = await startCapture();
+  Object.assign(phone.state, { isInCall: true, isPlayerActive: false });
+  phone.emit('onEnded', { reason: 'revoked' });
+  await phone.time.advance(10_000);
+  return phone;
 }
 
 test('an iPhone and an old Android say why they cannot capture', async () => {
@@ -117,17 +125,62 @@ test("the user's Stop restores the sound and the volume keys, and leaves the pla
   assert.equal(state.isPlayerActive, true);
 });
 
-test('a revocation pauses the player before it restores the sound', async () => {
-  const { state, time, emit, calls } = await startCapture();
-  emit('onEnded', { reason: 'revoked' });
-  await time.waitUntil(() => calls.onEnded.length > 0);
-  assert.deepEqual([calls.onEnded, state.isMuted], [['revoked'], false]);
-  await time.advance(1000);
-  assert.equal(state.originalAudibleMs, 0);
+const PLAYER_CASES = {
+  'a player that the pause key does not reach': { doesPlayerIgnoreKeys: true },
+  'a player that ignores the audio focus': { doesPlayerIgnoreFocus: true },
+};
+for (const [name, options] of Object.entries(PLAYER_CASES)) {
+  test(`a revocation pauses ${name} before it restores the sound`, async () => {
+    const { state, time, emit, calls } = await startCapture(options);
+    emit('onEnded', { reason: 'revoked' });
+    await time.waitUntil(() => calls.onEnded.length > 0);
+    assert.deepEqual([calls.onEnded, state.isMuted], [['revoked'], false]);
+    await time.advance(1000);
+    assert.equal(state.originalAudibleMs, 0);
+  });
+}
+
+test('a revocation during a call pauses the player that resumes after the call', async () => {
+  const { state, time, calls } = await revokeDuringCall();
+  Object.assign(state, { isInCall: false, isPlayerActive: true });
+  await time.advance(2000);
+  assert.deepEqual([calls.onEnded, state.isMuted, state.originalAudibleMs], [['revoked'], false, 0]);
 });
 
-test('a player that ignores the pause key does not leave the phone muted', async () => {
-  const { ports, state, time } = await startCapture({ doesPlayerIgnoreKeys: true });
+test('a player that plays through a call is paused by its key, so that the call keeps the focus', async () => {
+  const { ports, state, time } = await startCapture({ isInCall: true });
+  await time.waitFor(ports.capture.stop({ shouldPausePlayer: true }));
+  assert.deepEqual([state.mediaKeys, state.isMuted, state.hasFocus], [['pause'], false, undefined]);
+});
+
+test("the user's Stop does not wait for the end of a call", async () => {
+  const { ports, state, time } = await revokeDuringCall();
+  await time.waitFor(ports.capture.stop({ shouldPausePlayer: false }));
+  assert.deepEqual([state.isMuted, state.isCapturing], [false, false]);
+});
+
+test('pausing the player gives the audio focus back', async () => {
+  const { ports, state, time } = await startCapture();
+  await time.waitFor(ports.capture.stop({ shouldPausePlayer: true }));
+  assert.equal(state.hasFocus, false);
+});
+
+test('a source that becomes a speaker while it pauses its player keeps the audio focus', async () => {
+  const { ports, state, time } = await startCapture();
+  const stopped = ports.capture.stop({ shouldPausePlayer: true });
+  await time.waitFor(Promise.all([stopped, ports.output.open({ usage: 'speaker', onReset: assert.fail })]));
+  assert.deepEqual([state.hasFocus, state.isMuted], [true, false]);
+});
+
+test("a headset's media key is passed on to the player", async () => {
+  const { state, time, emit } = await startCapture();
+  emit('onMediaKey', { command: 'next' });
+  await time.advance(1000);
+  assert.deepEqual([state.mediaKeys, state.areVolumeKeysHeld], [['next'], true]);
+});
+
+test('a player that ignores both the focus and the pause key does not leave the phone muted', async () => {
+  const { ports, state, time } = await startCapture({ doesPlayerIgnoreKeys: true, doesPlayerIgnoreFocus: true });
   await time.waitFor(ports.capture.stop({ shouldPausePlayer: true }));
   assert.equal(state.isMuted, false);
 });
@@ -136,6 +189,15 @@ test('the start after a crash pauses the player and restores the sound', async (
   const { state, time } = await createScriptedPorts({ isPlayerActive: true, isMuted: true, isMutedByApp: true });
   await time.advance(3000);
   assert.deepEqual([state.isMuted, state.originalAudibleMs], [false, 0]);
+});
+
+test('a mute that cannot be lifted in the background is lifted when the app opens', async () => {
+  const phone = await startScriptedPhone({ isMuted: true, isMutedByApp: true, isVolumeRestricted: true });
+  await phone.time.advance(3000);
+  phone.state.isVolumeRestricted = false;
+  phone.setAppState('active');
+  await phone.time.advance(10);
+  assert.equal(phone.state.isMuted, false);
 });
 
 test("a start leaves the user's own mute alone", async () => {

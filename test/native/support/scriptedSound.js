@@ -33,7 +33,11 @@ export function createScriptedOutput({ time, state, addListener }) {
     writeRing: (ringId, frame, pcm) => pcm.some((sample) => sample !== 0) && updateRing(ringId, { hasSound: true }),
     setRingGain: (ringId, gain) => updateRing(ringId, { gain }),
     closeRing: (ringId) => state.rings.delete(ringId),
-    requestFocus: async () => (state.hasFocus = !state.isInCall),
+    async requestFocus() {
+      state.hasFocus = !state.isInCall;
+      if (state.hasFocus && !state.doesPlayerIgnoreFocus) state.isPlayerActive = false;
+      return state.hasFocus;
+    },
     abandonFocus: async () => (state.hasFocus = false),
     async openRing(stream, deviceId) {
       lastRingId += 1;
@@ -64,8 +68,10 @@ export function createScriptedCapture({ time, state, addListener, emit }) {
       mediaDb: state.mediaDb,
       alarmDb: 0,
     }),
-    setMediaMuted: (isMuted) =>
-      Object.assign(state, { isMuted: isMuted && !state.doesIgnoreMute, isMutedByApp: isMuted }),
+    setMediaMuted(isMuted) {
+      if (state.isVolumeRestricted) return;
+      Object.assign(state, { isMuted: isMuted && !state.doesIgnoreMute, isMutedByApp: isMuted });
+    },
     setVolumeKeysHeld: (isHeld) => (state.areVolumeKeysHeld = isHeld),
     sendMediaKey(command) {
       // As on Android, the session that holds the volume keys would get the key.

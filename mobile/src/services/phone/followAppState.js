@@ -20,6 +20,7 @@ export function followAppState({ device, ports, AppState }) {
   function refreshPorts() {
     ports.network.refresh();
     ports.system.refresh().catch(reportError('read the system permissions'));
+    ports.capture.restoreVolume?.().catch(reportError('restore the media volume'));
   }
 
   const subscription = AppState.addEventListener('change', (appState) => {

@@ -59,5 +59,12 @@ export function createAudioFocus({ nativeOutput, clock, onInterruption, onPoll }
     if (subscription) cancelAbandon = startTimeout(clock, ABANDON_DELAY_MS, abandon);
   }
 
-  return { request, abandon, scheduleAbandon, endInterruption };
+  /** Gives other players a permanent loss of the focus, after which they do not resume by themselves. */
+  async function interruptPlayers() {
+    await nativeOutput.requestFocus();
+    // A speaker may have taken the focus meanwhile, and keeps it.
+    if (!subscription) await nativeOutput.abandonFocus();
+  }
+
+  return { request, abandon, scheduleAbandon, endInterruption, interruptPlayers };
 }

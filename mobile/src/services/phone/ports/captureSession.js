@@ -56,6 +56,7 @@ export function startCaptureSession({ native, clock, mediaKeys, trimStore }, lis
   const subscriptions = [
     native.capture.addListener('onPcm', handlePcm),
     native.capture.addListener('onVolumeKey', handleVolumeKey),
+    native.capture.addListener('onMediaKey', ({ command }) => mediaKeys.sendCommand(command)),
     native.capture.addListener('onEnded', ({ reason }) => listeners.onEnded(reason)),
   ];
 

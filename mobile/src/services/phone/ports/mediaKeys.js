@@ -1,3 +1,4 @@
+import { reportError } from '../reportError.js';
 import { selectMediaDevice } from './routes.js';
 import { sleep } from './timers.js';
 
@@ -24,9 +25,11 @@ export function createMediaKeys({ native, clock }) {
     pendingCommandCount += 1;
     try {
       setVolumeKeysHeld(false);
-      await triggerSessionSelection();
+      await triggerSessionSelection().catch(reportError('trigger the media session selection'));
       native.capture.sendMediaKey(command);
       await sleep(clock, SETTLE_MS);
+    } catch (error) {
+      reportError(`send the ${command} key`)(error);
     } finally {
       pendingCommandCount -= 1;
     }

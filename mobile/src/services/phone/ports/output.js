@@ -119,5 +119,12 @@ export function createOutputPort({ nativeOutput, clock, AsyncStorage, trimStore 
     focus.abandon();
   }
 
-  return { getState: store.getState, subscribe: store.subscribe, open, reclaim: focus.endInterruption, close };
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    open,
+    reclaim: focus.endInterruption,
+    interruptPlayers: focus.interruptPlayers,
+    close,
+  };
 }

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { reportError } from '../reportError.js';
 import { createCapturePort } from './capture.js';
 import { createMediaKeys } from './mediaKeys.js';
 import { createMicrophonePort } from './microphone.js';
@@ -13,13 +12,13 @@ import { createOutputPort } from './output.js';
 export function createSoundPorts({ native, clock, Audio, AsyncStorage }) {
   const trimStore = createStore(() => ({ gain: 1, isMuteUnsupported: false }));
   const mediaKeys = createMediaKeys({ native, clock });
-  const capture = createCapturePort({ native, clock, Audio, mediaKeys, trimStore });
-  const sendCommand = (command) => mediaKeys.sendCommand(command).catch(reportError(`send the ${command} key`));
+  const output = createOutputPort({ nativeOutput: native.output, clock, AsyncStorage, trimStore });
+  const capture = createCapturePort({ native, clock, Audio, output, mediaKeys, trimStore });
   return {
     trimStore,
     capture,
-    output: createOutputPort({ nativeOutput: native.output, clock, AsyncStorage, trimStore }),
+    output,
     microphone: createMicrophonePort(native.microphone, Audio),
-    media: capture.unsupportedReason === null ? { sendCommand } : undefined,
+    media: capture.unsupportedReason === null ? { sendCommand: mediaKeys.sendCommand } : undefined,
   };
 }

@@ -14,10 +14,10 @@ export function startTimeout(clock, delayMs, onTimeout) {
 export const sleep = (clock, delayMs) => new Promise((resolve) => startTimeout(clock, delayMs, resolve));
 
 /** Polls `predicate`, and resolves to whether it held within `timeoutMs`. */
-export function waitUntil(clock, predicate, timeoutMs) {
+export function waitUntil(clock, predicate, timeoutMs, pollIntervalMs = POLL_INTERVAL_MS) {
   const deadlineUs = clock.getTimeUs() + timeoutMs * 1000;
   return new Promise((resolve) => {
-    const stopTicks = clock.startTicks(POLL_INTERVAL_MS, () => {
+    const stopTicks = clock.startTicks(pollIntervalMs, () => {
       const isSatisfied = predicate();
       if (!isSatisfied && clock.getTimeUs() < deadlineUs) return;
       stopTicks();
