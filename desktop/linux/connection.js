@@ -40,9 +40,13 @@ export async function connectToSoundServer() {
     return new Error(`The sound server request failed: ${reason}`);
   }
 
+  /** One pass of the main loop, which is enough to send a short message. Returns whether it did anything. */
+  const flush = () => !isClosed && libpulse.pa_mainloop_iterate(mainloop, 0, null) > 0;
+
+  /** Sends and receives all that is ready. */
   function dispatch() {
-    let hasMoreEvents = !isClosed;
-    while (hasMoreEvents) hasMoreEvents = libpulse.pa_mainloop_iterate(mainloop, 0, null) > 0;
+    let hasMoreEvents = true;
+    while (hasMoreEvents) hasMoreEvents = flush();
   }
 
   /** Needs no timeout of its own: libpulse fails a request that the server leaves unanswered. */
@@ -92,5 +96,5 @@ export async function connectToSoundServer() {
     throw error;
   }
 
-  return { context, events, isConnected, createError, dispatch, waitUntil, runOperation, close };
+  return { context, events, isConnected, createError, flush, dispatch, waitUntil, runOperation, close };
 }

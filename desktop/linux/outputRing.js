@@ -10,9 +10,15 @@ const FRAMES_PER_MS = SAMPLE_RATE / 1000;
 /** The port accepts writes up to 4 s ahead. */
 const CAPACITY_FRAMES = 4100 * FRAMES_PER_MS;
 const BLOCK_FRAMES = 100 * FRAMES_PER_MS;
-/** The server runs the device at (tlength - 2 minreq) / 2 = 10 ms. Without prebuffering, the stream never stops. */
-const BUFFER = { tlength: 30 * FRAMES_PER_MS * FRAME_BYTES, minreq: 5 * FRAMES_PER_MS * FRAME_BYTES, prebuf: 0 };
-const DEFAULT_LATENCY_US = 10_000;
+const DEVICE_LATENCY_MS = 10;
+/** The server's requests for data are of no use here, and each one costs system calls. */
+const REQUEST_INTERVAL_MS = 500;
+/** The server runs the device at (tlength - 2 minreq) / 2. Without prebuffering, the stream never stops. */
+const BUFFER = {
+  minreq: REQUEST_INTERVAL_MS * FRAMES_PER_MS * FRAME_BYTES,
+  tlength: 2 * (REQUEST_INTERVAL_MS + DEVICE_LATENCY_MS) * FRAMES_PER_MS * FRAME_BYTES,
+  prebuf: 0,
+};
 /** Allows for a write's way to the server's audio thread on a loaded machine. */
 const DELIVERY_MARGIN_US = 8000;
 const LEAD_STEP_MS = 5;
@@ -38,7 +44,7 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
   const pcmRing = createPcmRing(CAPACITY_FRAMES);
   const block = new Float32Array(BLOCK_FRAMES * CHANNEL_COUNT);
   let firstUnsentFrame = Infinity;
-  let peakLatencyUs = DEFAULT_LATENCY_US;
+  let peakLatencyUs = DEVICE_LATENCY_MS * 1000;
   let standstill = { frame: undefined, sinceUs: clock.getTimeUs(), readingCount: 0 };
 
   function detectStandstill(frame) {
@@ -58,13 +64,15 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
   // PipeWire plays nothing past the end of the latest write, so every transfer runs to the end of the ring.
   function sendFrames() {
     const endFrame = pcmRing.getEndFrame();
-    for (let frame = Math.max(firstUnsentFrame, getFrameAfter(0)); frame < endFrame; frame += BLOCK_FRAMES) {
+    const startFrame = Math.max(firstUnsentFrame, getFrameAfter(0));
+    for (let frame = startFrame; frame < endFrame; frame += BLOCK_FRAMES) {
       const pcm = block.subarray(0, Math.min(BLOCK_FRAMES, endFrame - frame) * CHANNEL_COUNT);
       pcmRing.read(frame, pcm);
       libpulse.pa_stream_write(stream.handle, pcm, pcm.byteLength, null, frame * FRAME_BYTES, SEEK_ABSOLUTE);
     }
     firstUnsentFrame = Infinity;
-    stream.dispatch();
+    if (endFrame - startFrame <= BLOCK_FRAMES) stream.flush();
+    else stream.dispatch();
   }
 
   /** Merges the writes of one tick into one transfer. */

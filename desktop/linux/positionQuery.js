@@ -28,7 +28,7 @@ function convertWallTime(wallTimeUs) {
  * `{ frame, replyTimeUs, latencyUs, configuredLatencyUs }`: at `replyTimeUs` the server was at `frame`, which the
  * device plays `latencyUs` later. A recording's latency is negative.
  */
-export function createPositionQuery({ handle, isPlayback, frameBytes, dispatch }) {
+export function createPositionQuery({ handle, isPlayback, frameBytes, flush }) {
   let operation = null;
   let requestTimeUs = 0;
   let info = null;
@@ -45,7 +45,7 @@ export function createPositionQuery({ handle, isPlayback, frameBytes, dispatch }
     releaseOperation();
     requestTimeUs = clock.getTimeUs();
     operation = libpulse.pa_stream_update_timing_info(handle, null, null);
-    dispatch();
+    flush();
   }
 
   /** Returns the reply to the last request, or null when there is no usable one. */

@@ -22,7 +22,8 @@ export async function openStream(serverState, { isPlayback, deviceName, format, 
   const sampleSpec = { format, rate: SAMPLE_RATE, channels: channelCount };
   const handle = libpulse.pa_stream_new(connection.context, STREAM_NAME, sampleSpec, null);
   if (!handle) throw connection.createError();
-  const query = createPositionQuery({ handle, isPlayback, frameBytes, dispatch: connection.dispatch });
+  const { flush, dispatch } = connection;
+  const query = createPositionQuery({ handle, isPlayback, frameBytes, flush });
   let isClosed = false;
 
   const isReady = () => !isClosed && libpulse.pa_stream_get_state(handle) === STREAM_STATE.ready;
@@ -33,7 +34,7 @@ export async function openStream(serverState, { isPlayback, deviceName, format, 
     query.close();
     if (libpulse.pa_stream_get_state(handle) === STREAM_STATE.ready) libpulse.pa_stream_disconnect(handle);
     libpulse.pa_stream_unref(handle);
-    connection.dispatch();
+    dispatch();
   }
 
   try {
@@ -48,6 +49,6 @@ export async function openStream(serverState, { isPlayback, deviceName, format, 
   }
 
   const createTiming = isPipeWire ? createPipeWireTiming : createPulseAudioTiming;
-  const timing = createTiming({ query, isReady, dispatch: connection.dispatch });
-  return { handle, timing, dispatch: connection.dispatch, isReady, close };
+  const timing = createTiming({ query, isReady, dispatch });
+  return { handle, timing, flush, dispatch, isReady, close };
 }
