@@ -23,6 +23,8 @@ function createNoiseSource(context) {
 /** Carries each room's loudspeaker to the computer's output and to the phones' microphones. */
 export function createAcoustics(context) {
   const rooms = [];
+  const output = new GainNode(context);
+  output.connect(context.destination);
   /** `soloRoomId` is the one room that the computer plays, or null for all. It does not affect the microphones. */
   const store = createStore(() => ({ soloRoomId: null }));
 
@@ -37,7 +39,7 @@ export function createAcoustics(context) {
 
   function addRoom({ id, position, loudspeaker }) {
     const monitor = new GainNode(context, { gain: 0 });
-    loudspeaker.connect(monitor).connect(context.destination);
+    loudspeaker.connect(monitor).connect(output);
     rooms.push({ id, position, loudspeaker, monitor });
     updateMonitorGains();
   }
@@ -75,5 +77,5 @@ export function createAcoustics(context) {
     return () => stopFunctions.forEach((stopRecorder) => stopRecorder());
   }
 
-  return { store, addRoom, startMicrophone, recordLoudspeakers };
+  return { store, output, addRoom, startMicrophone, recordLoudspeakers };
 }
