@@ -7,8 +7,9 @@ const runIp = (text) => runProgram(['ip', ...text.split(' ')]);
 /**
  * Creates `hostCount` network namespaces on one bridge, which has a namespace of its own, so no packet can reach the
  * machine's networks. Host i is 10.88.0.(i + 1) on wlan0. Needs root. `defer(cleanUp)` registers each removal.
+ * With `linkKind: 'tap'`, each wlan0 is a tap device instead, and the caller forwards its frames.
  */
-export async function createHosts({ hostCount, defer }) {
+export async function createHosts({ hostCount, linkKind = 'bridge', defer }) {
   const prefix = `roomchoir-${randomBytes(4).toString('hex')}`;
 
   async function addNamespace(suffix) {
@@ -24,9 +25,14 @@ export async function createHosts({ hostCount, defer }) {
 
   async function addHost(index) {
     const namespace = await addNamespace(index);
-    await runIp(`-n ${bridgeNamespace} link add port${index} type veth peer name wlan0 netns ${namespace}`);
-    await runIp(`-n ${bridgeNamespace} link set port${index} master bridge0 up`);
+    if (linkKind === 'tap') {
+      await runIp(`-n ${namespace} tuntap add wlan0 mode tap`);
+    } else {
+      await runIp(`-n ${bridgeNamespace} link add port${index} type veth peer name wlan0 netns ${namespace}`);
+      await runIp(`-n ${bridgeNamespace} link set port${index} master bridge0 up`);
+    }
     const host = {
+      namespace,
       /** Wraps `[program, ...args]` so that it runs on this host, under the same process id. */
       wrapCommand: (command) => ['ip', 'netns', 'exec', namespace, ...command],
       setLinkState: (state) => runIp(`-n ${namespace} link set wlan0 ${state}`),

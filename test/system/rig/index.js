@@ -24,7 +24,7 @@ const createEnvironment = (directory) => ({
  * Builds a house of `roomCount` computers: a private sound server and session bus, and an app for each room, not yet
  * started. Each app has a network namespace of its own, or stays on loopback when `hasNamespaces` is false.
  */
-export async function createRig({ roomCount, soundServerKind = 'pulseaudio', hasNamespaces = true }) {
+export async function createRig({ roomCount, soundServerKind = 'pulseaudio', hasNamespaces = true, linkKind }) {
   const directory = await mkdtemp(path.join(tmpdir(), 'roomchoir-rig-'));
   const env = createEnvironment(directory);
   const cleanUps = [() => rm(directory, { recursive: true, force: true, maxRetries: 5 })];
@@ -57,7 +57,7 @@ export async function createRig({ roomCount, soundServerKind = 'pulseaudio', has
     await rig.startProcess(['dbus-daemon', ...busFlags]).waitForOutput(/unix:/);
     defer(rig.soundServer.stop);
     await rig.soundServer.start();
-    rig.hosts = hasNamespaces ? await createHosts({ hostCount: roomCount, defer }) : [];
+    rig.hosts = hasNamespaces ? await createHosts({ hostCount: roomCount, linkKind, defer }) : [];
   } catch (error) {
     await rig.close();
     throw error;
