@@ -26,8 +26,11 @@ export async function startRecording({ env, roomCount, defer }) {
   defer(recorder.stop);
   const chunks = [];
   let durationMs = 0;
+  let startMs = Infinity;
   recorder.child.stdout.on('data', (chunk) => {
     chunks.push(chunk);
+    // A monitor delivers each block as it begins to sound.
+    startMs = Math.min(startMs, performance.now() - durationMs);
     durationMs += (1000 * chunk.length) / (Float32Array.BYTES_PER_ELEMENT * 2 * roomCount * SAMPLE_RATE);
   });
 
@@ -43,5 +46,5 @@ export async function startRecording({ env, roomCount, defer }) {
   }
 
   await extend(0);
-  return { extend, stop };
+  return { extend, stop, getStartMs: () => startMs };
 }
