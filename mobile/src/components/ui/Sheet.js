@@ -40,11 +40,7 @@ function SheetPanel({ title, description, footer, onDismiss, children }) {
         </View>
       </View>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {Boolean(description) && (
-          <Text tone="secondary" style={styles.description}>
-            {description}
-          </Text>
-        )}
+        {Boolean(description) && <Text tone="secondary">{description}</Text>}
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -100,8 +96,7 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
     },
-    title: { flex: 1, paddingLeft: SPACING.xs, userSelect: 'none' },
-    description: { paddingHorizontal: SPACING.xs },
+    title: { flex: 1, userSelect: 'none' },
     content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
     footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   });
