@@ -123,6 +123,11 @@ test("the iPhone's permission texts are translated", () => {
   }
 });
 
+test('the iPhone app has the scene life cycle, without which a build by Xcode 27 does not launch', () => {
+  assert.ok('UIApplicationSceneManifest' in readPlist('Info.plist'));
+  assert.match(readProjectFile('ios/Roomchoir/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+});
+
 test('the iPhone app runs in the background only for audio', () => {
   assert.deepEqual(readPlist('Info.plist').UIBackgroundModes, ['audio']);
 });
