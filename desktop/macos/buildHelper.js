@@ -16,8 +16,9 @@ export const MIN_MACOS_VERSION = '14.2';
 export const PACKAGED_HELPER_PATH = 'desktop/macos/roomchoir-sound';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-/** The ring, its player and the microphone are the iPhone's. */
+/** The ring and its player are the iPhone's. */
 const SOURCE_PATTERNS = ['desktop/macos/helper/*.swift', 'mobile/modules/roomchoir/ios/Shared/*.swift'];
+const COMPILER_ARGUMENTS = ['--sdk', 'macosx', 'swiftc', '-O', '-swift-version', '5', '-module-name', 'RoomchoirSound'];
 
 const runFile = promisify(execFile);
 const listSources = () => globSync(SOURCE_PATTERNS, { cwd: ROOT_DIRECTORY, absolute: true }).sort();
@@ -29,17 +30,7 @@ export async function compileHelper(outputPath) {
   const target = `${process.arch === 'arm64' ? 'arm64' : 'x86_64'}-apple-macos${MIN_MACOS_VERSION}`;
   // An interrupted compilation must not leave a file that looks finished.
   const partialPath = `${outputPath}.partial`;
-  await runFile('xcrun', [
-    'swiftc',
-    '-O',
-    '-swift-version',
-    '5',
-    '-target',
-    target,
-    '-o',
-    partialPath,
-    ...listSources(),
-  ]);
+  await runFile('xcrun', [...COMPILER_ARGUMENTS, '-target', target, '-o', partialPath, ...listSources()]);
   await rename(partialPath, outputPath);
 }
 

@@ -1,3 +1,4 @@
+import { CHANNEL_COUNT } from '@roomchoir/core/audio/format.js';
 import { createError } from '@roomchoir/core/model/errors.js';
 
 import { createCaptureConverter } from './captureFormat.js';
@@ -53,11 +54,14 @@ export function createCapturePort({ helper, clock, output, printLine, onError })
     setBlocked(session.silentPlayMs >= BLOCKED_AFTER_MS);
   }
 
-  function handlePcm({ sampleRate, timeUs }, samples) {
-    if (!session?.isRunning) return;
+  /** Only a reply reveals that the Mac has slept, and a source with no open ring would request nothing. */
+  const pollHelper = (polledSession) =>
+    polledSession.hasHeardSound ? helper.request('ping') : checkPermission(polledSession);
+
+  function handlePcm({ channelCount, sampleRate, timeUs }, samples) {
+    if (!session?.isRunning || channelCount !== CHANNEL_COUNT) return;
     if (!session.hasHeardSound && samples.some((sample) => sample !== 0)) {
       session.hasHeardSound = true;
-      session.stopPolling();
       setBlocked(false);
       runForSession(() => helper.request('muteOriginal'));
     }
@@ -68,7 +72,7 @@ export function createCapturePort({ helper, clock, output, printLine, onError })
     const newSession = {
       listeners,
       convertBlock: createCaptureConverter(),
-      stopPolling: clock.startTicks(POLL_INTERVAL_MS, () => runForSession(checkPermission)),
+      stopPolling: clock.startTicks(POLL_INTERVAL_MS, () => runForSession(pollHelper)),
       isRunning: false,
       hasHeardSound: false,
       isBlocked: false,
@@ -80,6 +84,8 @@ export function createCapturePort({ helper, clock, output, printLine, onError })
       newSession.isRunning = true;
     } catch (error) {
       endSession();
+      // After a permission prompt has timed out, every Core Audio call of that process fails.
+      await helper.restart().catch(onError);
       throw createError('captureUnavailable', error.message);
     }
   }

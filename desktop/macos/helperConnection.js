@@ -67,13 +67,22 @@ export function createHelperConnection({ command: [program, ...args], clock }) {
     for (let index = 0; index < SYNC_PING_COUNT; index += 1) await request('ping');
   }
 
-  async function close() {
-    isClosed = true;
-    events.removeAllListeners();
+  async function stopHelper() {
     if (!child) return;
     child.kill();
-    await new Promise((resolve) => events.once('exit', resolve));
+    await new Promise((resolve) => child.once('close', resolve));
   }
 
-  return { events, request, notify, synchronizeClock, toLocalTimeUs: hostClock.toLocalTimeUs, close };
+  async function restart() {
+    await stopHelper();
+    await request('ping');
+  }
+
+  function close() {
+    isClosed = true;
+    events.removeAllListeners();
+    return stopHelper();
+  }
+
+  return { events, request, notify, synchronizeClock, toLocalTimeUs: hostClock.toLocalTimeUs, restart, close };
 }

@@ -7,9 +7,9 @@
  */
 export const HELPER_METHODS = {
   ping: [],
-  /** Gives `{ devices: [{ id, label, kind, isDefault }] }`. */
+  /** Gives `{ outputs, inputs }`, each `[{ id, label, kind, isDefault }]`. */
   listDevices: [],
-  /** Replaces the one ring. Gives `{ sampleRate }`. */
+  /** Replaces the one ring. Gives `{ sampleRate, safetyOffsetUs }`. */
   openRing: ['deviceId'],
   /** The payload is interleaved stereo float32. */
   writeRing: ['frame'],
@@ -25,9 +25,9 @@ export const HELPER_METHODS = {
   stopCapture: [],
   /** Gives `{ isGranted }`. */
   requestMicrophone: [],
-  startMicrophone: [],
+  startMicrophone: ['deviceId'],
   stopMicrophone: [],
 };
 
-/** `capturePcm` (stereo) and `microphoneSamples` (mono) have `{ sampleRate, timeUs }` and a float32 payload. */
+/** `capturePcm` and `microphoneSamples` have `{ channelCount, sampleRate, timeUs }` and interleaved float32. */
 export const HELPER_EVENTS = ['devicesChanged', 'capturePcm', 'captureFormatChanged', 'microphoneSamples'];

@@ -37,7 +37,7 @@ export async function createOutputPort({ helper, clock, onError }) {
   }
 
   async function refreshDevices() {
-    ({ devices } = await helper.request('listDevices'));
+    devices = (await helper.request('listDevices')).outputs;
     updateState();
   }
 

@@ -22,14 +22,15 @@ async function waitForFirstPosition({ helper, clock }, deviceId) {
 /** Opens the helper's ring. `onFailure(error)` is called when its device changes rate or stops rendering. */
 export async function openOutputRing({ helper, clock }, deviceId, onFailure) {
   await helper.synchronizeClock();
-  const { sampleRate } = await helper.request('openRing', { deviceId });
+  const { sampleRate, safetyOffsetUs } = await helper.request('openRing', { deviceId });
   let position = await waitForFirstPosition({ helper, clock }, deviceId);
   let isReadPending = false;
   let isClosed = false;
 
-  const latencyMs = (position.presentedTimeUs - position.headTimeUs) / 1000;
-  // Core Audio asks for a buffer up to two buffers' time before it reaches the device.
-  const renderAheadMs = (2000 * (position.renderedFrame - position.headFrame)) / sampleRate;
+  // A Bluetooth device revises its latency while it plays.
+  const getLatencyMs = () => Math.round((position.presentedTimeUs - position.headTimeUs) / 1000);
+  // A buffer's last frame is rendered two buffers and the safety offset before it reaches the device.
+  const renderAheadMs = (2000 * (position.renderedFrame - position.headFrame)) / sampleRate + safetyOffsetUs / 1000;
 
   async function refreshPosition() {
     isReadPending = true;
@@ -59,8 +60,8 @@ export async function openOutputRing({ helper, clock }, deviceId, onFailure) {
     readTimestamp,
     write: (frame, pcm) => notifyIfOpen('writeRing', { frame }, pcm),
     setGain: (gain, rampMs) => notifyIfOpen('setGain', { gain, rampMs }),
-    getLeadMs: () => Math.ceil(latencyMs + renderAheadMs) + LEAD_MARGIN_MS,
-    getReportedLatencyMs: () => Math.round(latencyMs),
+    getLeadMs: () => getLatencyMs() + Math.ceil(renderAheadMs) + LEAD_MARGIN_MS,
+    getReportedLatencyMs: getLatencyMs,
     close() {
       notifyIfOpen('closeRing');
       isClosed = true;

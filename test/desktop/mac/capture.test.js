@@ -16,7 +16,8 @@ async function startCapture(context, macOverrides) {
   /** Sends 100 ms of a constant `level`, captured at time 0 of the device's clock. */
   async function sendBlock(level) {
     const { sampleRate, hostOffsetUs } = ports.mac;
-    ports.sendEvent('capturePcm', { sampleRate, timeUs: hostOffsetUs }, new Float32Array(sampleRate / 5).fill(level));
+    const header = { channelCount: 2, sampleRate, timeUs: hostOffsetUs };
+    ports.sendEvent('capturePcm', header, new Float32Array(sampleRate / 5).fill(level));
     await ports.flushMessages();
     // Again, for the request that the block may have caused.
     await ports.flushMessages();
@@ -66,6 +67,23 @@ test('once sound has been captured, silence is never taken for a denied permissi
 test('a tap that cannot be created rejects with captureUnavailable', (context) =>
   assert.rejects(startCapture(context, { tapError: 'No tap' }), { code: 'captureUnavailable' }));
 
+test('a helper whose tap could not be created is replaced', async (context) => {
+  const { capture, mac } = await startMacPorts(context, { tapError: 'The prompt timed out' });
+  await assert.rejects(capture.start({}));
+  assert.equal(mac.helperStartCount, 2);
+});
+
+test("the tap's own aggregate device does not count as a changed output", async (context) => {
+  const { mac, sendEvent, flushMessages, output } = await startCapture(context);
+  const listener = context.mock.fn();
+  output.subscribe(listener);
+  mac.inputs.push({ id: 'aggregate', label: 'Roomchoir', kind: 'wired', isDefault: false });
+  sendEvent('devicesChanged');
+  await flushMessages();
+  await flushMessages();
+  assert.equal(listener.mock.callCount(), 0);
+});
+
 test('a changed output replaces the tap, still muted', async (context) => {
   const { mac, sendBlock, sendEvent } = await startCapture(context);
   await sendBlock(0.5);
@@ -77,6 +95,7 @@ test('a changed output replaces the tap, still muted', async (context) => {
 
 test('waking from sleep replaces the tap, and its times allow for the time asleep', async (context) => {
   const { mac, calls, sendBlock, fireTicks } = await startCapture(context);
+  await sendBlock(0.5);
   const tapBeforeSleep = mac.tap;
   mac.hostOffsetUs -= 3600e6;
   await fireTicks(1);

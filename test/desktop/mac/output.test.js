@@ -40,6 +40,23 @@ test("a 44.1 kHz ring's timestamps are on the device's clock, and hold its laten
   assertFirstFrameTime(ring, mac);
 });
 
+test("the lead covers the device's safety offset", async (context) => {
+  const { output, mac } = await startMacPorts(context);
+  const baseLeadMs = (await openRing(output)).ring.getLeadMs();
+  mac.safetyOffsetUs = 30_000;
+  assert.equal((await openRing(output)).ring.getLeadMs(), baseLeadMs + 30);
+});
+
+test('a latency that the device revises while it plays is reported, and moves the lead', async (context) => {
+  const { output, mac, flushMessages } = await startMacPorts(context, { latencyMs: 100 });
+  const { ring } = await openRing(output);
+  const baseLeadMs = ring.getLeadMs();
+  mac.latencyMs = 180;
+  ring.readTimestamp();
+  await flushMessages();
+  assert.deepEqual([ring.getReportedLatencyMs(), ring.getLeadMs()], [180, baseLeadMs + 80]);
+});
+
 test('a new default output resets the ring, and the next one plays there', async (context) => {
   const { output, mac, sendEvent } = await startMacPorts(context);
   const { waitForReset } = await openRing(output);

@@ -7,6 +7,7 @@ import { clock } from '../../../../desktop/ports/clock.js';
 
 export const SPEAKERS = { id: 'BuiltInSpeakerDevice', label: 'MacBook Speakers', kind: 'builtin', isDefault: false };
 export const BOOMBOX = { id: '0A-1B-2C-3D-4E-5F:output', label: 'Boombox', kind: 'bluetooth', isDefault: false };
+export const MICROPHONE = { id: 'BuiltInMicrophoneDevice', label: 'Microphone', kind: 'builtin', isDefault: false };
 const BUFFER_FRAMES = 512;
 
 const getHostTimeUs = (mac) => clock.getTimeUs() + mac.hostOffsetUs;
@@ -27,10 +28,10 @@ function readPosition(mac) {
 /** Each method of the helper, as `(mac, header, samples) -> result`. */
 export const SCRIPTED_METHODS = {
   ping() {},
-  listDevices: (mac) => ({ devices: mac.devices }),
+  listDevices: (mac) => ({ outputs: mac.devices, inputs: mac.inputs }),
   openRing(mac, { deviceId }) {
     mac.ring = { deviceId, startTimeUs: getHostTimeUs(mac), gain: 0, writes: [] };
-    return { sampleRate: mac.sampleRate };
+    return { sampleRate: mac.sampleRate, safetyOffsetUs: mac.safetyOffsetUs };
   },
   writeRing(mac, { frame }, samples) {
     mac.ring.writes.push({ frame, samples });
@@ -54,11 +55,11 @@ export const SCRIPTED_METHODS = {
     mac.tap = null;
   },
   requestMicrophone: (mac) => ({ isGranted: mac.isMicrophoneAllowed }),
-  startMicrophone(mac) {
-    mac.isRecording = true;
+  startMicrophone(mac, { deviceId }) {
+    mac.recordingDeviceId = deviceId;
   },
   stopMicrophone(mac) {
-    mac.isRecording = false;
+    mac.recordingDeviceId = null;
   },
 };
 
@@ -66,8 +67,11 @@ export const SCRIPTED_METHODS = {
 export async function startScriptedHelper(overrides) {
   const mac = {
     devices: [{ ...SPEAKERS, isDefault: true }],
+    inputs: [{ ...MICROPHONE, isDefault: true }],
     sampleRate: 48_000,
     latencyMs: 10,
+    safetyOffsetUs: 0,
+    helperStartCount: 0,
     hostOffsetUs: 86_400e6,
     isPlayerActive: true,
     isMicrophoneAllowed: true,
@@ -90,6 +94,7 @@ export async function startScriptedHelper(overrides) {
   const server = createServer({ noDelay: true }, (newSocket) => {
     const handleExit = () => Object.assign(mac, { isHelperRunning: false, ring: null, tap: null });
     mac.isHelperRunning = true;
+    mac.helperStartCount += 1;
     socket = newSocket.on('data', createMessageDecoder(handleRequest)).on('error', handleExit).on('close', handleExit);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
