@@ -32,9 +32,11 @@ function showStatus(status) {
 }
 
 function startDevice() {
+  // Node reads its locale from LANG, which an app that the Finder starts does not have.
+  const [language] = app.getLocale().split('-');
   deviceProcess = fork(path.join(process.resourcesPath, 'runtime/desktop/main.js'), [], {
     execArgv: ['--max-semi-space-size=1'],
-    env: { ...process.env, ELECTRON_RUN_AS_NODE: '1' },
+    env: { ...process.env, ELECTRON_RUN_AS_NODE: '1', LANG: `${language}.UTF-8` },
   });
   deviceProcess.on('message', (message) => {
     if (message.type === 'status') showStatus(message.status);

@@ -56,6 +56,8 @@ const runtimeDirectory = path.join(resourcesDirectory, 'runtime');
 stageRuntime(ROOT_DIRECTORY, runtimeDirectory);
 await compileHelper(path.join(runtimeDirectory, PACKAGED_HELPER_PATH));
 writePermissionTexts(resourcesDirectory);
+// codesign refuses the extended attributes that iCloud Drive adds in Documents and on the Desktop.
+runProgram('xattr', '-cr', appPath);
 // macOS grants permissions only to a signed app. An ad hoc signature serves the Mac that built it.
 runProgram('codesign', '--force', '--deep', '--sign', '-', appPath);
 console.log(`Built ${appPath}`);
