@@ -1,5 +1,8 @@
 import { CHANNEL_COUNT, FADE_US } from './format.js';
 
+/** Runs shorter than a syllable are heard as stutter, not as playback. */
+const SUSTAINED_RUN_US = 200_000;
+
 /**
  * Writes a run of audio so that it always ends in a fade, which the next write overwrites. If no write follows, the
  * fade is what is heard. The last `fadeFrames` frames, the tail, are kept unfaded for that next write.
@@ -9,7 +12,13 @@ export function createFadingWriter({ sampleRate, write }) {
   const tailLength = fadeFrames * CHANNEL_COUNT;
   const tail = new Float32Array(tailLength);
   let block = new Float32Array(0);
+  let startFrame = 0;
   let endFrame = 0;
+  let previousSustainedEndFrame = 0;
+
+  /** The end of the newest run that is more than a fragment, or 0. */
+  const getSustainedEndFrame = () =>
+    endFrame - startFrame >= (SUSTAINED_RUN_US * sampleRate) / 1e6 ? endFrame : previousSustainedEndFrame;
 
   /** Fades the `fadeFrames` frames of `pcm` from `startIndex` on. */
   function applyFadeOut(pcm, startIndex) {
@@ -24,7 +33,9 @@ export function createFadingWriter({ sampleRate, write }) {
 
   /** Starts a run at `frame` with a silent tail, so that a crossfade is its fade-in. */
   function startRun(frame) {
+    previousSustainedEndFrame = getSustainedEndFrame();
     tail.fill(0);
+    startFrame = frame;
     endFrame = frame + fadeFrames;
   }
 
@@ -63,5 +74,14 @@ export function createFadingWriter({ sampleRate, write }) {
     endFrame = frame + fadeFrames;
   }
 
-  return { fadeFrames, startRun, crossfadeTail, getBlock, appendBlock, truncateRun, getEndFrame: () => endFrame };
+  return {
+    fadeFrames,
+    startRun,
+    crossfadeTail,
+    getBlock,
+    appendBlock,
+    truncateRun,
+    getSustainedEndFrame,
+    getEndFrame: () => endFrame,
+  };
 }

@@ -147,7 +147,7 @@ export function createMusicRenderer({ sampleRate, timing, shape, mixer }) {
     render,
     stopRun,
     requestJump,
-    getEndFrame: writer.getEndFrame,
+    getSustainedEndFrame: writer.getSustainedEndFrame,
     getErrorUs: () => (position === null ? 0 : Math.abs(errorUs)),
     getDriftRate: () => driftRate,
   };

@@ -6,8 +6,8 @@ import { createToneFilter } from './tone.js';
 
 /** Just under five ticks, so that a tick that is slightly early still reads. */
 const TIMESTAMP_INTERVAL_US = 45_000;
-/** A concealed gap shorter than this does not change what the screens say. */
-const PLAYING_HOLD_US = 200_000;
+/** Spans one concealed gap and the start of the next run, so that neither changes what the screens say. */
+const PLAYING_HOLD_US = 300_000;
 
 /**
  * Plays a feed and cues into one output ring. A feed is `{ jitterBuffer, timeline, sourceClock }`, and a frame sounds
@@ -91,7 +91,7 @@ export function createPlayer({ clock, ring }) {
   function getStatus() {
     if (!isSynchronized()) return null;
     const nowUs = clock.getTimeUs();
-    const endFrame = renderer.getEndFrame();
+    const endFrame = renderer.getSustainedEndFrame();
     return {
       isPlaying: endFrame > 0 && outputClock.toTime(endFrame) > nowUs - PLAYING_HOLD_US,
       syncErrorUs: renderer.getErrorUs() + outputClock.getUncertaintyUs() + feed.sourceClock.getUncertaintyUs(nowUs),
