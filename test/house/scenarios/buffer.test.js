@@ -84,7 +84,9 @@ test('the adaptive buffer stops growing at 500 ms', async () => {
 });
 
 test('after 30 clean seconds, the buffer shrinks by 10 ms, in sync and within 500 ppm', async () => {
-  const { house, source } = await startMonitoredSession({ settleSeconds: 28 });
+  // Capture runs at the rate of the source's clock, so that only the buffer moves the delay.
+  const clock = { driftPpm: 60 };
+  const { house, source } = await startMonitoredSession({ source: { clock, capture: { clock } }, settleSeconds: 28 });
   assertNear(house.getDelayUs(source), 120_000, 100, 'the delay before 30 s');
   const measurement = house.startMeasurement();
   await house.waitUntil(() => house.getDelayUs(source) < 110_100, { timeoutSeconds: 90 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   assertAtMost,
+  assertNear,
   assertNoClicks,
   assertSilent,
   assertSteady,

@@ -13,7 +13,9 @@ import {
   getRoomStats,
   getSourceSession,
   getSpeakerSession,
+  isAudioDatagram,
   monitorHealth,
+  recordDatagrams,
   startMonitoredSession,
   trackValues,
 } from '../index.js';
@@ -142,4 +144,22 @@ test('when audio datagrams stop passing mid-session, both screens say so', async
   await house.run(5);
   assert.equal(getSpeakerSession(speakers[0]).state, 'audioBlocked');
   assert.equal(getRoomStats(source, speakers[0]).problem, 'audioBlocked');
+});
+
+test('resends to a speaker that loses most of its audio add at most 60 % to its traffic', async () => {
+  const { house, speakers } = await startMonitoredSession({ bufferMode: 'extraStable' });
+  speakers[0].wifi.setConditions({ lossRate: 0.6, burstLength: 4 });
+  const audioDatagrams = (await recordDatagrams(house, () => house.run(10))).filter(isAudioDatagram);
+  const countSentTo = (speaker) => audioDatagrams.filter(({ toName }) => toName === speaker.name).length;
+  assertAtMost(countSentTo(speakers[0]) / countSentTo(speakers[1]), 1.6, 'the ratio of datagrams');
+});
+
+test('speakers that are waiting for a killed source play within 2 s of its next invitation', async () => {
+  const { house, source, startSharing } = await startMonitoredSession();
+  source.kill();
+  await house.run(3);
+  await source.restart();
+  await startSharing();
+  assertNoClicks(await house.measure(2));
+  assertSteady(await house.measure(3));
 });
