@@ -5,7 +5,7 @@ import path from 'node:path';
 import { globSync } from 'tinyglobby';
 
 const RUNTIME_PATTERNS = ['package-lock.json', 'core/**', 'desktop/**'];
-const IGNORED_PATTERNS = ['**/{node_modules,__tests__}/**', 'desktop/{linux,shell,systemd,window}/**'];
+const IGNORED_PATTERNS = ['**/{node_modules,__tests__}/**', 'desktop/{shell,systemd,window}/**'];
 /** The screens are already built, and koffi serves only Linux. */
 const UNUSED_DEPENDENCIES = ['@roomchoir/mobile', 'koffi'];
 
