@@ -15,7 +15,7 @@ const MAX_SINGLE_ENDPOINT_RETRY_COUNT = 3;
 
 /**
  * One authenticated conversation with `peer`, such as an invitation and the playback that follows it. It outlives
- * outages and address changes, and ends when either side closes it or after `REJOIN_TIMEOUT_MS` of silence.
+ * outages and address changes, and ends when either side closes it or after its silence timeout.
  * `onRelease` gets the sealed CLOSE datagram to deliver, or null when the peer closed.
  */
 export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: firstEndpoint, onRelease, ...keys }) {
@@ -25,6 +25,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
   let endpoint = firstEndpoint;
   let listener = null;
   let heardMs = scheduler.getTimeMs();
+  let silenceTimeout = { durationMs: REJOIN_TIMEOUT_MS, setMs: heardMs };
   let transmittedMs = -Infinity;
   let flushedMs = -Infinity;
   let retryCount = 0;
@@ -71,7 +72,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
   }
 
   function handleTimer() {
-    if (getSilenceMs() < REJOIN_TIMEOUT_MS) {
+    if (scheduler.getTimeMs() < Math.max(heardMs, silenceTimeout.setMs) + silenceTimeout.durationMs) {
       transmitWhenDue();
       return;
     }
@@ -138,6 +139,11 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
     heardMs = Math.max(heardMs, scheduler.getTimeMs() - silenceUs / 1000);
   }
 
+  /** A changed timeout counts from now, so that shortening it does not end the link at once. */
+  function setSilenceTimeoutMs(durationMs) {
+    if (durationMs !== silenceTimeout.durationMs) silenceTimeout = { durationMs, setMs: scheduler.getTimeMs() };
+  }
+
   transmitWhenDue();
 
   return {
@@ -149,6 +155,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
     handleFrame,
     handleClose,
     reportStreamSilence,
+    setSilenceTimeoutMs,
     getSilenceMs,
     getEndpoint: () => endpoint,
   };

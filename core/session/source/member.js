@@ -3,7 +3,7 @@ import { PEER_LOST_TIMEOUT_MS } from '../../model/limits.js';
 import { roomChangesSchema } from '../../model/schemas.js';
 import { describeLinkPeer } from '../../peers/peerList.js';
 import { createSleepTimer } from '../sleepTimer.js';
-import { OUTAGE_SILENCE_MS } from '../timing.js';
+import { getSilenceTimeoutMs, OUTAGE_SILENCE_MS } from '../timing.js';
 
 /** While reports arrive, audio follows them, wherever a control datagram came from. This is three of them. */
 const REDIRECT_SILENCE_US = 300_000;
@@ -34,6 +34,7 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
     const hasPendingEdits = !isJoining && appliedRevision < revision;
     status = hasPendingEdits ? { ...reported, ...pickKeys(status, EDITABLE_FIELDS) } : reported;
     sleepTimer.setRemainingMs(sleepRemainingMs);
+    link.setSilenceTimeoutMs(getSilenceTimeoutMs(link.peer.platform, status.pauseReason));
     if (isJoining) {
       link.send('grant', sender.addSpeaker(id, link.getEndpoint()));
       // A sleep timer has run on while the dialog was open.

@@ -6,7 +6,7 @@ import { createStreamReceiver } from '../../stream/receiver.js';
 import { createLocalRoom } from '../localRoom.js';
 import { publishIdle } from '../publishIdle.js';
 import { createSleepTimer } from '../sleepTimer.js';
-import { OUTAGE_SILENCE_MS, SESSION_POLL_INTERVAL_MS } from '../timing.js';
+import { getSilenceTimeoutMs, OUTAGE_SILENCE_MS, SESSION_POLL_INTERVAL_MS } from '../timing.js';
 
 /** Plays for the host of `link`, who has this device's consent. Holds `sessions.speaker` until it ends. */
 export function startSpeakerSession(context, link, invitation) {
@@ -60,6 +60,7 @@ export function startSpeakerSession(context, link, invitation) {
     const status = shareStructure(sentStatus, { ...room.getStatus(), revision, endsAt: room.sleepTimer.getEndsAt() });
     if (status === sentStatus) return;
     sentStatus = status;
+    link.setSilenceTimeoutMs(getSilenceTimeoutMs(ports.info.platform, status.pauseReason));
     const { endsAt, ...body } = status;
     link.sendCoalesced('roomStatus', { ...body, sleepRemainingMs: room.sleepTimer.getRemainingMs() });
     publish();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { assertSteady, BLUETOOTH_ROUTE, BUILTIN_ROUTE, getCard, getSpeakerSession } from '../index.js';
-import { measurePeak, startShortSession } from './support.js';
+import { measurePeak, runWithoutMusic, startShortSession } from './support.js';
 
 const WIRED_ROUTE = { key: 'wired', kind: 'wired', label: 'Cable' };
 
@@ -12,8 +12,8 @@ async function assertBackInSync({ house, rooms }) {
   assertSteady(await house.measure(0.5));
 }
 
-async function interrupt(getRoom) {
-  const session = await startShortSession();
+async function interrupt(getRoom, options) {
+  const session = await startShortSession(options);
   getRoom(session).output.setInterrupted(true);
   await session.house.run(0.5);
   return session;
@@ -34,6 +34,14 @@ test('a call pauses a speaker, and both ends say so', async () => {
 
 test('a speaker comes back in sync when the call ends', async () => {
   const session = await interrupt(({ speaker }) => speaker);
+  session.speaker.output.setInterrupted(false);
+  await assertBackInSync(session);
+});
+
+test('an iPhone that is suspended during a two-minute call comes back in sync', async () => {
+  const session = await interrupt(({ speaker }) => speaker, { speakers: [{ info: { platform: 'ios' } }] });
+  session.speaker.sleep({ seconds: 120, isClockRunning: true });
+  await runWithoutMusic(session, 120.1);
   session.speaker.output.setInterrupted(false);
   await assertBackInSync(session);
 });
