@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPeer, buildRoom, buildRoomStats, buildSourceState, indexById } from '../support';
 import { renderApp } from './renderApp';
@@ -54,4 +54,18 @@ test('with reduced motion, a change of level renders nothing', () => {
 
 test('a heartbeat from every device renders nothing', () => {
   expect(listRenderedTestIds('peers', buildPeers(2000))).toEqual([]);
+});
+
+test('the saving of volumes during a drag renders nothing on any tab', () => {
+  expect(listRenderedTestIds('saved', { speakerConfigs: { room2: { volume: 40 } } })).toEqual([]);
+  expect(listRenderedTestIds('preferences', { masterVolume: 40, localVolume: 40 })).toEqual([]);
+});
+
+test('switching tabs renders no room card', () => {
+  const settingsTab = screen.getByRole('tab', { name: 'Settings' });
+
+  const testIds = findRenderedElements(() => fireEvent.press(settingsTab)).map(findNearestTestId);
+
+  expect(testIds).toContain('now-playing');
+  expect(testIds).not.toContainEqual(expect.stringMatching(/^room-/));
 });

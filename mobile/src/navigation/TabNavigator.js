@@ -41,6 +41,8 @@ export function TabNavigator() {
         screenLayout={(props) => <TabScene {...props} />}
         screenOptions={{
           headerShown: false,
+          // Mounting a tab on its first visit would block the thread that renders audio.
+          lazy: false,
           tabBarPosition: isWide ? 'left' : 'bottom',
           sceneStyle: { backgroundColor: colors.page },
         }}
