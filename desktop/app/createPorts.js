@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { hostname, networkInterfaces } from 'node:os';
 
 import { APP_VERSION } from '../appVersion.js';
+import { getNetworkName } from '../linux/networkName.js';
 import { cipher } from '../ports/cipher.js';
 import { clock } from '../ports/clock.js';
 import { createDiscoveryPort } from '../ports/discovery.js';
@@ -14,12 +15,15 @@ import { UserError } from '../userError.js';
 const PLATFORMS = {
   linux: {
     name: 'linux',
+    getNetworkName,
     // Intl would page in megabytes of ICU data, only to read these variables.
     getLanguage: ({ LC_ALL, LC_MESSAGES, LANG }) => /^[a-z]{2}/.exec(LC_ALL || LC_MESSAGES || LANG || '')?.[0] ?? 'en',
     createSoundPorts: async (options) => (await import('../linux/index.js')).createLinuxSoundPorts(options),
   },
   darwin: {
     name: 'mac',
+    // macOS gives the Wi-Fi name only with the location permission.
+    getNetworkName: async () => null,
     getLanguage: () => Intl.DateTimeFormat().resolvedOptions().locale,
     createSoundPorts: async (options) => (await import('../macos/index.js')).createMacSoundPorts(options),
   },
@@ -43,7 +47,7 @@ export async function createPorts(options, { printLine, onError, onInputEnd, onI
     options.input && createPipeCapture({ inputPath: options.input, onEnd: onInputEnd, onError: onInputError });
   const soundOptions = { clock, dataDirectory, printLine, onError };
   const { close: closeSoundPorts, ...soundPorts } = await platform.createSoundPorts(soundOptions);
-  const network = createNetworkPort(options.interface);
+  const network = createNetworkPort({ interfaceName: options.interface, getNetworkName: platform.getNetworkName });
   const bindAddress = network.getState().addresses.find(isLoopbackAddress) ?? '0.0.0.0';
 
   const ports = {

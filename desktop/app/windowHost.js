@@ -4,6 +4,7 @@ import { getQuestion } from './prompts.js';
 export function createWindowHost({ device, storage, dataDirectory, printLine }) {
   let pendingServer = null;
   let isOpening = false;
+  let isBuilt = false;
 
   function getServer() {
     pendingServer ??= import('../server/windowServer.js').then(({ startWindowServer }) =>
@@ -22,8 +23,10 @@ export function createWindowHost({ device, storage, dataDirectory, printLine }) 
       const server = await getServer();
       if (unlessVisible && server.hasVisibleWindow()) return;
       const { ensureWindowBuild } = await import('../server/windowBuild.js');
-      const { launchWindow } = await import('../server/launchWindow.js');
-      await ensureWindowBuild({ printLine });
+      const { checkDisplay, launchWindow } = await import('../server/launchWindow.js');
+      checkDisplay();
+      if (!isBuilt) await ensureWindowBuild({ printLine });
+      isBuilt = true;
       await launchWindow({ url: server.url, dataDirectory });
       printLine('Opening the window. If none appears, get its address with npm run desktop -- window --print-url');
     } catch (error) {

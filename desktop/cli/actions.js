@@ -29,14 +29,17 @@ export async function buildWindow() {
   await ensureWindowBuild({ printLine: console.error });
 }
 
-export async function openRunningWindow(dataDirectory, { shouldPrintUrl = false } = {}) {
+export async function printWindowUrl(dataDirectory) {
   const url = await sendRequest(dataDirectory, 'getWindowUrl');
   await buildWindow();
-  if (shouldPrintUrl) {
-    console.log(url);
-    return;
-  }
-  const { launchWindow } = await import('../server/launchWindow.js');
+  console.log(url);
+}
+
+export async function openRunningWindow(dataDirectory) {
+  const url = await sendRequest(dataDirectory, 'getWindowUrl');
+  const { checkDisplay, launchWindow } = await import('../server/launchWindow.js');
+  checkDisplay();
+  await buildWindow();
   await launchWindow({ url, dataDirectory });
   console.log('Roomchoir is already running. Opening its window.');
 }

@@ -7,7 +7,7 @@ import envPaths from 'env-paths';
 import { APP_VERSION } from '../appVersion.js';
 import { sendRequest } from '../control/client.js';
 import { describeStatus } from '../terminal/describeStatus.js';
-import { buildWindow, openRunningWindow, printDeviceId, startApp } from './actions.js';
+import { buildWindow, openRunningWindow, printDeviceId, printWindowUrl, startApp } from './actions.js';
 
 const HELP_COMMAND = 'npm run desktop -- --help';
 
@@ -67,7 +67,7 @@ function addSubcommands(program) {
     .command('window')
     .description("open the running app's window")
     .option('--print-url', 'print its address, which holds the secret, instead')
-    .action(({ printUrl }) => openRunningWindow(program.opts().dataDir, { shouldPrintUrl: printUrl }));
+    .action(({ printUrl }) => (printUrl ? printWindowUrl : openRunningWindow)(program.opts().dataDir));
   program
     .command('quit')
     .description('end the running app')

@@ -18,13 +18,21 @@ export function selectAddresses(interfaces, interfaceName) {
     .map(({ address }) => address);
 }
 
-export function createNetworkPort(interfaceName) {
+export function createNetworkPort({ interfaceName, getNetworkName }) {
   const store = createStore(() => ({ isConnected: false, name: null, canRequestName: false, addresses: [] }));
 
+  async function updateName(interfaces, addresses) {
+    const hasFirstAddress = (name) => interfaces[name].some(({ address }) => address === addresses[0]);
+    const name = await getNetworkName(Object.keys(interfaces).find(hasFirstAddress));
+    if (store.getState().addresses === addresses) store.setState({ name });
+  }
+
   function updateAddresses() {
-    const addresses = selectAddresses(networkInterfaces(), interfaceName);
+    const interfaces = networkInterfaces();
+    const addresses = selectAddresses(interfaces, interfaceName);
     if (addresses.join() === store.getState().addresses.join()) return;
-    store.setState({ isConnected: addresses.length > 0, addresses });
+    store.setState({ isConnected: addresses.length > 0, name: null, addresses });
+    if (addresses.length > 0) updateName(interfaces, addresses);
   }
 
   updateAddresses();

@@ -58,12 +58,14 @@ function readFrames(fd, { onPcm, onEnd, onError }) {
  */
 export function createPipeCapture({ inputPath, onEnd, onError }) {
   let listeners = null;
+  let heldPcm = null;
   let socket;
   let resumeTimer;
   let reopenTimer;
 
   function handlePcm(pcm) {
     if (!listeners) {
+      heldPcm = pcm.slice();
       socket.pause();
       return;
     }
@@ -94,6 +96,8 @@ export function createPipeCapture({ inputPath, onEnd, onError }) {
     async start(newListeners) {
       listeners = newListeners;
       socket.resume();
+      if (heldPcm) handlePcm(heldPcm);
+      heldPcm = null;
     },
     async stop() {
       listeners = null;

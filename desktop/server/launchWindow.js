@@ -8,7 +8,12 @@ import writeFileAtomic from 'write-file-atomic';
 
 import { UserError } from '../userError.js';
 
-const hasDisplay = () => process.platform === 'darwin' || Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
+/** Throws where nothing could show a window, as in an SSH session. */
+export function checkDisplay() {
+  const { DISPLAY, WAYLAND_DISPLAY, BROWSER } = process.env;
+  if (process.connected || process.platform === 'darwin' || DISPLAY || WAYLAND_DISPLAY || BROWSER) return;
+  throw new UserError('There is no display for the window. Get its address with npm run desktop -- window --print-url');
+}
 
 /** A browser that is a snap, as on Ubuntu, cannot read hidden directories, where the data directory usually is. */
 function getRedirectPath(dataDirectory) {
@@ -25,8 +30,6 @@ export async function launchWindow({ url, dataDirectory }) {
     process.send({ type: 'openWindow', url });
     return;
   }
-  if (!hasDisplay())
-    throw new UserError('There is no display for the window. Start from a desktop, or use --no-window.');
   const redirectPath = getRedirectPath(dataDirectory);
   const page = `<!doctype html><title>Roomchoir</title><meta http-equiv="refresh" content="0;url=${url}">`;
   await writeFileAtomic(redirectPath, page, { mode: 0o600 });

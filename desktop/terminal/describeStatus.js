@@ -40,7 +40,7 @@ export function describeStatus(status) {
     `${name} (${id})`,
     describeRole(status),
     ...rooms.map((room) => `  ${describeRoom(room)}`),
-    otherPeers.length > 0 ? 'Other devices:' : 'No other devices found.',
+    otherPeers.length > 0 ? 'Other devices:' : 'No other devices.',
     ...otherPeers.map((peer) => `  ${peer.name} (${peer.id}): ${peer.role === 'source' ? 'source' : peer.state}`),
   ];
 }

@@ -26,7 +26,9 @@ export async function runProgram([program, ...args], options = {}) {
 /** Starts `[program, ...args]` and collects what it prints. With `isOutputBinary`, the caller reads `child.stdout`. */
 export function startProcess([program, ...args], { isOutputBinary = false, ...options } = {}) {
   const child = spawn(program, args, options);
-  const exited = once(child, 'close').then(([exitCode]) => exitCode);
+  // A child whose IPC channel was disconnected emits no 'close', so its exit and its output are awaited separately.
+  const outputEnds = [child.stdout, child.stderr].filter(Boolean).map((stream) => once(stream, 'close'));
+  const exited = Promise.all([once(child, 'exit'), ...outputEnds]).then(([[exitCode]]) => exitCode);
   let output = '';
   const appendOutput = (text) => (output += text);
   child.stderr?.on('data', appendOutput);
