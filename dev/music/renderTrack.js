@@ -7,9 +7,9 @@ const TAIL_SECONDS = 4;
 /** An exponential decay is 70 dB down after this many time constants. */
 const DECAY_TIME_CONSTANTS = 8;
 
-const PAD = { type: 'triangle', level: 0.035, attackSeconds: 0.7, decaySeconds: 0.7 };
-const BASS = { type: 'triangle', level: 0.16, attackSeconds: 0.02, decaySeconds: 0.35 };
-const BELL = { type: 'sine', level: 0.11, attackSeconds: 0.006, decaySeconds: 0.2 };
+const PAD = { type: 'triangle', level: 0.08, attackSeconds: 0.7, decaySeconds: 0.7 };
+const BASS = { type: 'triangle', level: 0.36, attackSeconds: 0.02, decaySeconds: 0.35 };
+const BELL = { type: 'sine', level: 0.25, attackSeconds: 0.006, decaySeconds: 0.2 };
 
 const getFrequencyHz = (pitch) => 440 * 2 ** ((pitch - 69) / 12);
 

@@ -22,6 +22,8 @@ const EXPO_OPTIONS = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
+    // Headless mode would skip the check of the web dependencies, with a warning.
+    EXPO_NO_WEB_SETUP: '0',
   },
 };
 

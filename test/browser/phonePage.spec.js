@@ -66,7 +66,7 @@ test('the dev button leads to the house page', async ({ openPhone }) => {
 test('the dev button stays in the margin, left of every control that scrolls', async ({ openPhone }) => {
   const { page, phone } = await openPhone({ viewport: { width: 320, height: 568 } });
   const devButton = await page.getByRole('button', { name: 'Dev tools' }).boundingBox();
-  for (const tabName of ['Devices', 'Settings']) await phone.openTab(tabName);
+  await phone.openTab('Settings');
   const leftEdges = await page
     .locator('[role=main] :is([role=button], [role=switch], [role=radio], [role=slider])')
     .filter({ visible: true })
