@@ -8,6 +8,8 @@ const GROWTH_MS = 40;
 const SHRINK_MS = 10;
 const MIN_SPARE_MS = 10;
 const CLEAN_US = 30e6;
+/** Even quiet Wi-Fi leaves a packet this little about once an hour at 60 ms, which is not worth a crossfade. */
+const NEAR_MISS_SPARE_MS = 5;
 
 const MAX_LEAD_MS = 800;
 /** The buffer never goes below the largest lead plus this. */
@@ -51,9 +53,11 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
 
   const isUnrecoverable = (roomId, nowUs) => nowUs < (unrecoverableUntilUs.get(roomId) ?? -Infinity);
 
-  /** During a ramp the buffer is still above its target. */
-  const isTooSmall = (neededMs, nowUs) =>
-    Math.max(targetMs, timeline.getBufferUs(nowUs) / 1000) - neededMs < MIN_SPARE_MS;
+  /** A step takes effect within one buffer's length, but a ramp is still short of its target. */
+  function getSpareMs(neededMs, nowUs) {
+    const { toMs, durationSeconds } = timeline.getNewestChange();
+    return (durationSeconds > 0 && toMs === targetMs ? timeline.getBufferUs(nowUs) / 1000 : targetMs) - neededMs;
+  }
 
   /** Raises the target for the slowest output, and returns the lowest buffer that this output allows. */
   function coverSlowestOutput(rooms) {
@@ -79,14 +83,18 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
     if (isBeyondRecovery(status)) unrecoverableUntilUs.set(id, nowUs + UNRECOVERABLE_HOLD_US);
     if (isUnrecoverable(id, nowUs)) return;
     if (targetMs - SHRINK_MS - status.neededBufferMs < MIN_SPARE_MS) cleanSinceUs = nowUs;
-    if (!isTooSmall(status.neededBufferMs, nowUs) || nowUs < holdoffUntilUs) return;
+    if (getSpareMs(status.neededBufferMs, nowUs) >= MIN_SPARE_MS || nowUs < holdoffUntilUs) return;
     pendingNeeds.set(id, Math.max(pendingNeeds.get(id) ?? 0, status.neededBufferMs));
     growthDueUs = Math.min(growthDueUs, nowUs + GROWTH_DELAY_US);
   }
 
-  function decideGrowth(recoverableRooms, nowUs) {
-    if (targetMs < MAX_MS && recoverableRooms.some(({ id }) => isTooSmall(pendingNeeds.get(id) ?? 0, nowUs))) {
-      targetMs = Math.min(MAX_MS, targetMs + GROWTH_MS);
+  function decideGrowth(rooms, renderedUntilUs, nowUs) {
+    const needsMs = rooms.map(({ id }) => (isUnrecoverable(id, nowUs) ? 0 : (pendingNeeds.get(id) ?? 0)));
+    const spareMs = getSpareMs(Math.max(0, ...needsMs), nowUs);
+    if (mode === 'adaptive' && targetMs < MAX_MS && spareMs < MIN_SPARE_MS) {
+      const isNearMissAfterShrinking = spareMs >= NEAR_MISS_SPARE_MS && targetMs < INITIAL_MS.adaptive;
+      const hasStartedRamp = isNearMissAfterShrinking && tryStartRamp(SHRINK_MS, rooms, renderedUntilUs, nowUs);
+      if (!hasStartedRamp) targetMs = Math.min(MAX_MS, targetMs + GROWTH_MS);
       holdoffUntilUs = nowUs + GROWTH_HOLDOFF_US - GROWTH_DELAY_US;
     }
     pendingNeeds = new Map();
@@ -106,27 +114,35 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
     return Math.max(MIN_RAMP_SECONDS, Math.ceil((RAMP_PEAK_RATIO * SHRINK_MS * 1000) / availablePpm));
   }
 
+  /** Returns false while another change is under way, or when a room has too little of its 500 ppm left. */
+  function tryStartRamp(changeMs, rooms, renderedUntilUs, nowUs) {
+    const { startUs, toMs, durationSeconds } = timeline.getNewestChange();
+    if (targetMs !== toMs || nowUs < startUs + durationSeconds * 1e6) return false;
+    const rampSeconds = getRampSeconds(rooms);
+    if (rampSeconds > MAX_RAMP_SECONDS) return false;
+    targetMs += changeMs;
+    announceChange(rampSeconds, renderedUntilUs, nowUs);
+    return true;
+  }
+
   /** `rooms` is `[{ id, status }]` for each room that is present and audible. */
   function update({ rooms, emittedEndUs, nowUs }) {
     const floorMs = rooms.length > 0 ? coverSlowestOutput(rooms) : MIN_MS;
     const isAudioFlowing = rooms.length > 0 && nowUs - emittedEndUs < MAX_MS * 1000;
     if (!isAudioFlowing) cleanSinceUs = nowUs;
     for (const room of rooms) recordNeed(room, nowUs);
-    if (nowUs >= growthDueUs) {
-      decideGrowth(mode === 'adaptive' ? rooms.filter(({ id }) => !isUnrecoverable(id, nowUs)) : [], nowUs);
-    }
+    const renderedUntilUs = Math.max(nowUs, emittedEndUs);
+    if (nowUs >= growthDueUs) decideGrowth(rooms, renderedUntilUs, nowUs);
 
     // Each datagram carries one change, so the next waits until the last has begun.
-    const { startUs, toMs, durationSeconds } = timeline.getNewestChange();
+    const { startUs, toMs } = timeline.getNewestChange();
     if (nowUs < startUs) return;
-    if (targetMs !== toMs) return announceChange(0, Math.max(nowUs, emittedEndUs), nowUs);
+    if (targetMs !== toMs) return announceChange(0, renderedUntilUs, nowUs);
 
-    const isClean = nowUs - cleanSinceUs >= CLEAN_US && nowUs >= startUs + Math.max(CLEAN_US, durationSeconds * 1e6);
-    if (mode !== 'adaptive' || !isClean || targetMs - SHRINK_MS < floorMs) return;
-    const rampSeconds = getRampSeconds(rooms);
-    if (rampSeconds > MAX_RAMP_SECONDS) return;
-    targetMs -= SHRINK_MS;
-    announceChange(rampSeconds, Math.max(nowUs, emittedEndUs), nowUs);
+    const isClean = nowUs - Math.max(cleanSinceUs, startUs) >= CLEAN_US;
+    if (mode === 'adaptive' && isClean && targetMs - SHRINK_MS >= floorMs) {
+      tryStartRamp(-SHRINK_MS, rooms, renderedUntilUs, nowUs);
+    }
   }
 
   function setMode(nextMode) {

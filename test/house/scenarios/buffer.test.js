@@ -95,6 +95,16 @@ test('after 30 clean seconds, the buffer shrinks by 10 ms, in sync and within 50
   for (const room of Object.values(sound.rooms)) assertAtMost(room.pitchErrorPpm.p99, 500, 'pitchErrorPpm.p99');
 });
 
+test('one nearly late packet grows a shrunken buffer without a sound', async () => {
+  // At this delay the buffer comes to rest at 110 ms, with 19 ms to spare.
+  const wifi = { delayMs: 50, jitterMs: 0 };
+  const { house, source } = await startMonitoredSession({ wifi, speakers: [{}], settleSeconds: 85 });
+  house.network.setConditions({ delayMs: 60 });
+  house.schedule(0.02, () => house.network.setConditions(wifi));
+  assertSteady(await house.measure(15));
+  assertAtLeast(getBufferMs(source), 111, 'bufferMs');
+});
+
 test('resends hide a loss of 5 % in the default buffer', async () => {
   const { house } = await startMonitoredSession({ wifi: { lossRate: 0.05, burstLength: 1 } });
   const sound = await house.measure(20);
