@@ -3,8 +3,9 @@ import { createSocket } from 'node:dgram';
 import { WebSocketServer } from 'ws';
 import { z } from 'zod';
 
+import { createBatcher } from './batcher.mjs';
 import { LOOPBACK_ADDRESS } from './loopback.mjs';
-import { createFrameBatcher, decodeRelayFrame } from './relayFrame.mjs';
+import { decodeRelayFrame, encodeRelayFrame } from './relayFrame.mjs';
 
 /** A second of audio for 32 speakers. */
 const MAX_MESSAGE_BYTES = 8 * 1024 * 1024;
@@ -41,11 +42,11 @@ function listenToClient(client, parseMessage, onMessage) {
 /** Gives `client` a real UDP socket that exchanges datagrams only with the other ports of its house. */
 function attachUdpClient(client, house) {
   const socket = createSocket({ type: 'udp4', recvBufferSize: RECEIVE_BUFFER_BYTES });
-  const queueDatagram = createFrameBatcher(setImmediate, (frame) => client.send(frame));
+  const queueDatagram = createBatcher(setImmediate, (datagrams) => client.send(encodeRelayFrame(datagrams)));
   let ownPort;
 
-  socket.on('message', (payload, sender) => {
-    if (sender.address === LOOPBACK_ADDRESS && house.ports.has(sender.port)) queueDatagram(sender.port, payload);
+  socket.on('message', (payload, { address, port }) => {
+    if (address === LOOPBACK_ADDRESS && house.ports.has(port)) queueDatagram({ port, payload });
   });
   socket.on('error', (error) => client.close(CLOSE_INTERNAL_ERROR, error.code));
   socket.bind(0, LOOPBACK_ADDRESS, () => {

@@ -33,12 +33,3 @@ export function decodeRelayFrame(frame) {
   }
   return datagrams;
 }
-
-/** Returns `queueDatagram(port, payload)`. Datagrams queued before `schedule` calls back go out as one frame. */
-export function createFrameBatcher(schedule, sendFrame) {
-  const datagrams = [];
-  return function queueDatagram(port, payload) {
-    if (datagrams.length === 0) schedule(() => sendFrame(encodeRelayFrame(datagrams.splice(0))));
-    datagrams.push({ port, payload });
-  };
-}

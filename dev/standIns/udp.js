@@ -1,8 +1,9 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { EventEmitter } from 'eventemitter3';
 
+import { createBatcher } from '../server/batcher.mjs';
 import { LOOPBACK_ADDRESS } from '../server/loopback.mjs';
-import { createFrameBatcher, decodeRelayFrame } from '../server/relayFrame.mjs';
+import { decodeRelayFrame, encodeRelayFrame } from '../server/relayFrame.mjs';
 import { connectToRelay, sendToRelay } from './relayClient.js';
 
 /**
@@ -11,7 +12,9 @@ import { connectToRelay, sendToRelay } from './relayClient.js';
  */
 export function createUdpModule(houseId, { wifiLink }) {
   const connection = connectToRelay('udp', houseId);
-  const queueDatagram = createFrameBatcher(queueMicrotask, (frame) => sendToRelay(connection, frame));
+  const queueDatagram = createBatcher(queueMicrotask, (datagrams) =>
+    sendToRelay(connection, encodeRelayFrame(datagrams)),
+  );
   const { promise: connected, resolve, reject } = Promise.withResolvers();
   let localPort = null;
   let boundSocket = null;
@@ -47,7 +50,7 @@ export function createUdpModule(houseId, { wifiLink }) {
     sendBase64(text, endpoints) {
       const payload = toByteArray(text);
       for (const { port } of endpoints.filter(({ address }) => address === LOOPBACK_ADDRESS)) {
-        wifiLink.transmit(() => queueDatagram(port, payload));
+        wifiLink.transmit(() => queueDatagram({ port, payload }));
       }
     }
 

@@ -15,11 +15,13 @@ class RingProcessor extends AudioWorkletProcessor {
 
   constructor() {
     super();
-    this.port.onmessage = ({ data }) => {
-      if (data.type === 'write') this.ring.write(data.frame, data.pcm);
-      if (data.type === 'gain') this.ring.rampGain(data.gain, this.nextFrame, (data.rampMs * sampleRate) / 1000);
-      if (data.type === 'close') this.isOpen = false;
-    };
+    this.port.onmessage = ({ data: commands }) => commands.forEach((command) => this.runCommand(command));
+  }
+
+  runCommand({ type, frame, pcm, gain, rampMs }) {
+    if (type === 'write') this.ring.write(frame, pcm);
+    if (type === 'gain') this.ring.rampGain(gain, this.nextFrame, (rampMs * sampleRate) / 1000);
+    if (type === 'close') this.isOpen = false;
   }
 
   process(inputs, [[left, right]]) {

@@ -1,6 +1,7 @@
 import { CHANNEL_COUNT } from '@roomchoir/core/audio/format.js';
 
 import { getCurrentFrame, readOutputTimestamp } from '../../audio/audioContext.js';
+import { createBatcher } from '../../server/batcher.mjs';
 import { createEventModule } from '../eventModule.js';
 
 /** Each ring is an AudioWorkletNode. Its frame 0 is the context's frame at which it was opened. */
@@ -49,20 +50,20 @@ export function createOutputModule(hardware) {
     await context.resume();
     const node = new AudioWorkletNode(context, 'ring', { numberOfInputs: 0, outputChannelCount: [CHANNEL_COUNT] });
     node.connect(hardware.room.streams[stream]);
+    // Each message wakes the audio thread, which preempts this one.
+    const sendCommand = createBatcher(queueMicrotask, (commands) => node.port.postMessage(commands));
     lastRingId += 1;
-    rings.set(lastRingId, { node, deviceId, firstFrame: getCurrentFrame(context) });
+    rings.set(lastRingId, { node, sendCommand, deviceId, firstFrame: getCurrentFrame(context) });
     return { ringId: lastRingId, sampleRate: context.sampleRate };
   }
 
   function writeRing(ringId, frame, pcm) {
     const ring = rings.get(ringId);
-    // Posting a view would clone its whole buffer.
-    const copy = pcm.slice();
-    ring?.node.port.postMessage({ type: 'write', frame: ring.firstFrame + frame, pcm: copy }, [copy.buffer]);
+    ring?.sendCommand({ type: 'write', frame: ring.firstFrame + frame, pcm: pcm.slice() });
   }
 
   function setRingGain(ringId, gain, rampMs) {
-    rings.get(ringId)?.node.port.postMessage({ type: 'gain', gain, rampMs });
+    rings.get(ringId)?.sendCommand({ type: 'gain', gain, rampMs });
   }
 
   function readRingPosition(ringId) {
@@ -83,7 +84,7 @@ export function createOutputModule(hardware) {
 
   function closeRing(ringId) {
     const ring = rings.get(ringId);
-    ring?.node.port.postMessage({ type: 'close' });
+    ring?.sendCommand({ type: 'close' });
     ring?.node.disconnect();
     rings.delete(ringId);
   }
