@@ -26,11 +26,11 @@ export async function playProbe(rig) {
 }
 
 /** Presents one room's recording as the output of a machine in the simulated house. */
-function createRecordedMachine({ left, right }, room) {
+function createRecordedMachine({ left, right }, room, startUs) {
   const recording = {
     sampleRate: SAMPLE_RATE,
-    getFrame: (timeUs) => timeUs / FRAME_US,
-    getTrueTimeUs: (frame) => frame * FRAME_US,
+    getFrame: (timeUs) => (timeUs - startUs) / FRAME_US,
+    getTrueTimeUs: (frame) => startUs + frame * FRAME_US,
     getEndUs: () => Infinity,
     read: (frame, pcm) => pcm.forEach((_, index) => (pcm[index] = (index % 2 ? right : left)[frame + (index >> 1)])),
   };
@@ -40,24 +40,28 @@ function createRecordedMachine({ left, right }, room) {
 /** The recording's abrupt start is not a fault of the rooms. */
 const LEAD_IN_US = 200_000;
 
-/** Judges a recording with the simulated house's judge, and returns the same `{ spreadUs, rooms }`. */
-export function judgeRecording(rooms) {
-  let timeUs = 0;
+/**
+ * Judges a recording with the simulated house's judge, and returns the same `{ spreadUs, rooms }`. `startUs` is the
+ * time from the probe's start to the recording's. Without it, about one recording in ten shows false jumps of one
+ * carrier cycle, because the carriers do not repeat with the probe's period.
+ */
+export function judgeRecording(rooms, startUs = 0) {
+  let timeUs = startUs;
   let poll;
   const judge = createJudge({
     getTimeUs: () => timeUs,
     scheduleEvery: (intervalUs, run) => (poll = { intervalUs, run }),
   });
-  const machines = rooms.map(createRecordedMachine);
+  const machines = rooms.map((channels, room) => createRecordedMachine(channels, room, startUs));
   machines.forEach((machine) => judge.addMachine(machine));
 
   function runUntil(endUs) {
     for (; timeUs <= endUs; timeUs += poll.intervalUs) poll.run();
   }
 
-  runUntil(LEAD_IN_US);
+  runUntil(startUs + LEAD_IN_US);
   const measurement = judge.startMeasurement(machines);
-  runUntil(rooms[0].left.length * FRAME_US);
+  runUntil(startUs + rooms[0].left.length * FRAME_US);
   return measurement.stop();
 }
 
