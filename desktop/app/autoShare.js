@@ -13,7 +13,7 @@ const RETRY_DELAY_MS = 3000;
  */
 export async function createAutoShare({ device: { stores, commands }, storage, printLine, onError }) {
   const pinnedNames = await loadPinnedNames({ storage, onError });
-  /** By folded name or id. Each is `{ text, isInvitationDue, instanceId, warning }`. */
+  /** By folded name or id. Each is `{ text, isFound, isInvitationDue, instanceId, warning }`. */
   const targets = new Map();
 
   const cancel = () => targets.clear();
@@ -50,6 +50,7 @@ export async function createAutoShare({ device: { stores, commands }, storage, p
       const hasRestarted = peer?.instanceId !== target.instanceId;
       const shouldInvite = (target.isInvitationDue || hasRestarted) && INVITABLE_STATES.includes(peer?.state);
       target.instanceId = peer?.instanceId;
+      target.isFound = Boolean(peer);
       target.isInvitationDue = !peer || peer.state === 'lost';
       if (shouldInvite) commands.inviteSpeaker(peer.id).catch(onError);
     }
@@ -95,5 +96,7 @@ export async function createAutoShare({ device: { stores, commands }, storage, p
     return startSharing();
   }
 
-  return { shareWith, cancel };
+  const getMissingNames = () => [...targets.values()].filter((target) => !target.isFound).map(({ text }) => text);
+
+  return { shareWith, cancel, getMissingNames };
 }

@@ -50,7 +50,8 @@ export async function runApp(commandLineOptions, controlServer) {
 
   const { id, name } = device.stores.identity.getState();
   printLine(`Roomchoir is running as ${name} (${id}).`);
-  attachTerminal({ device, screen, getInput: options.input === STANDARD_INPUT ? null : () => process.stdin });
+  const getInput = options.input === STANDARD_INPUT ? null : () => process.stdin;
+  attachTerminal({ device, screen, getInput, getMissingNames: autoShare.getMissingNames });
   if (process.connected) attachShell({ device, windowHost, quitApp, onError });
   if (options.share.length > 0) autoShare.shareWith(options.share).catch(onError);
   if (options.window) windowHost.openForPrompts();

@@ -5,6 +5,7 @@ export function createWindowHost({ device, storage, dataDirectory, printLine }) 
   let pendingServer = null;
   let isOpening = false;
   let isBuilt = false;
+  let lastErrorMessage = null;
 
   function getServer() {
     pendingServer ??= import('../server/windowServer.js').then(({ startWindowServer }) =>
@@ -30,7 +31,8 @@ export function createWindowHost({ device, storage, dataDirectory, printLine }) 
       await launchWindow({ url: server.url, dataDirectory });
       printLine('Opening the window. If none appears, get its address with npm run desktop -- window --print-url');
     } catch (error) {
-      printLine(error.message);
+      if (error.message !== lastErrorMessage) printLine(error.message);
+      lastErrorMessage = error.message;
     } finally {
       isOpening = false;
     }

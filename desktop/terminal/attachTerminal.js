@@ -8,36 +8,46 @@ import { describeRole, describeRoom } from './describeStatus.js';
 const REFRESH_INTERVAL_MS = 500;
 /** A log gets a room's line when its condition changes, and otherwise every 30 s. */
 const REFRESHES_PER_LOG_LINE = 60;
+/** Nobody reads and answers a question this fast: such a line was typed earlier, perhaps for another question. */
+const TYPE_AHEAD_MS = 200;
 
-function showStatusLines(stores, screen) {
+function showStatusLines({ stores, screen, getMissingNames }) {
   let loggedKeys = [];
   let refreshCount = 0;
 
-  function logChanges(status) {
+  /** Each line has a key, which changes when the line deserves another entry in a log. */
+  function listLines(status) {
     const period = Math.floor(refreshCount / REFRESHES_PER_LOG_LINE);
-    const entries = [
-      { key: describeRole(status), text: describeRole(status) },
-      ...status.rooms.map((room) => ({
-        key: [period, room.id, room.state, room.stats?.health, room.stats?.problem].join(),
-        text: describeRoom(room),
-      })),
+    const toLine = (text) => ({ key: text, text });
+    const toRoomLine = (room) => ({
+      key: [period, room.id, room.state, room.stats?.health, room.stats?.problem].join(),
+      text: describeRoom(room),
+    });
+    const requestedPeers = status.peers.filter(({ state }) => state === 'requested');
+    return [
+      toLine(describeRole(status)),
+      ...status.rooms.map(toRoomLine),
+      ...requestedPeers.map(({ name }) => toLine(`${name}: waiting for an answer`)),
+      ...getMissingNames().map((name) => toLine(`${name}: not found yet`)),
     ];
-    entries.filter(({ key }) => !loggedKeys.includes(key)).forEach(({ text }) => screen.printLine(text));
-    loggedKeys = entries.map(({ key }) => key);
   }
 
   function refreshLines() {
     const status = getStatus(stores);
+    const lines = listLines(status);
     refreshCount += 1;
-    if (!screen.isInteractive) logChanges(status);
-    else if (!getQuestion(status.prompts))
-      screen.setLiveLines([describeRole(status), ...status.rooms.map(describeRoom)]);
+    if (screen.isInteractive) {
+      if (!getQuestion(status.prompts)) screen.setLiveLines(lines.map(({ text }) => text));
+      return;
+    }
+    lines.filter(({ key }) => !loggedKeys.includes(key)).forEach(({ text }) => screen.printLine(text));
+    loggedKeys = lines.map(({ key }) => key);
   }
 
   setInterval(refreshLines, REFRESH_INTERVAL_MS).unref();
 }
 
-/** Reads `input` only while a question is open, because the system stops a background job that reads its terminal. */
+/** Reads the input only while a question is open, because the system stops a background job that reads its terminal. */
 function askQuestions(device, screen, getInput) {
   let openQuestion = null;
   let lineReader = null;
@@ -54,8 +64,12 @@ function askQuestions(device, screen, getInput) {
     screen.printLine(question);
     if (!getInput) return;
     const printError = (error) => screen.printLine(error.message);
+    const askTimeMs = performance.now();
     lineReader = createInterface({ input: getInput() });
-    lineReader.on('line', (text) => answerQuestion(device, text).catch(printError)).on('error', printError);
+    lineReader.on('error', printError).on('line', (text) => {
+      const wasTypedAhead = getInput().isTTY && performance.now() - askTimeMs < TYPE_AHEAD_MS;
+      if (!wasTypedAhead) answerQuestion(device, text).catch(printError);
+    });
   }
 
   device.stores.prompts.subscribe(updateQuestion);
@@ -63,11 +77,11 @@ function askQuestions(device, screen, getInput) {
 }
 
 /** Shows the device at the terminal. `getInput` returns the stream of answers, and is null when there is none. */
-export function attachTerminal({ device, screen, getInput }) {
+export function attachTerminal({ device, screen, getInput, getMissingNames }) {
   const { notices } = device.stores;
   const printNotice = ({ latest }) => latest && screen.printLine(describeNotice(latest));
   notices.subscribe(printNotice);
   printNotice(notices.getState());
-  showStatusLines(device.stores, screen);
+  showStatusLines({ stores: device.stores, screen, getMissingNames });
   askQuestions(device, screen, getInput);
 }

@@ -28,6 +28,12 @@ test('a speaker asks at the terminal, and plays once "yes" is typed', async (t) 
   await source.process.waitForOutput(/^room1: playing, sync ±[\d.]+ ms, buffer \d+ ms/m);
 });
 
+test('a name that no device has gets a status line of its own', async (t) => {
+  const [app] = (await startRig(t, 1)).apps;
+  await app.start(['--share', 'Atic']);
+  await app.process.waitForOutput(/^Atic: not found yet$/m);
+});
+
 test('the volume subcommand lowers the room that it names', async (t) => {
   const rig = await startPlayingRig(t);
   await rig.apps[0].runCommand('volume', '50 %', 'room1');
