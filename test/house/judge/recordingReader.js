@@ -15,7 +15,9 @@ export function createRecordingReader(recording, onWindow) {
     const endFrame = recording.getFrame(Math.min(trueUs, recording.getEndUs() + TAIL_US));
     for (; frame + frameCount <= endFrame; frame += frameCount) {
       recording.read(frame, pcm);
-      onWindow(analyzeWindow(pcm, recording.getTrueTimeUs(frame + (frameCount - 1) / 2)), measureSharpness(pcm));
+      // The cut of a kill, a sleep or a route change is the system's click, not the app's.
+      const sharpness = frame + frameCount > recording.getSystemStopFrame() ? 0 : measureSharpness(pcm);
+      onWindow(analyzeWindow(pcm, recording.getTrueTimeUs(frame + (frameCount - 1) / 2)), sharpness);
     }
   }
 

@@ -4,8 +4,6 @@ import { createFrameClock } from '../simulation/driftingClock.js';
 import { createRecording } from '../simulation/recording.js';
 
 const MAX_WRITE_AHEAD_SECONDS = 4;
-/** A stop by the system is not the app's click, so it is recorded as a fade. */
-const SYSTEM_FADE_US = 10_000;
 
 /**
  * One opened output. It takes each block from the ring `bufferMs` plus the route's latency before the block sounds,
@@ -58,8 +56,8 @@ export function openOutputStream({ scheduler, random, systemClock, converterCloc
     if (endFrame > consumedFrames) pcmRing.write(frame + lateFrames, pcm.subarray(2 * lateFrames));
   }
 
-  function stopAt(trueUs, fadeUs) {
-    if (!isStopped) recording.stopAt(trueUs, fadeUs);
+  function stopAt(trueUs, cause) {
+    if (!isStopped) recording.stopAt(trueUs, cause);
     isStopped = true;
   }
 
@@ -71,14 +69,14 @@ export function openOutputStream({ scheduler, random, systemClock, converterCloc
     getLeadMs: () => bufferMs + reportedLatencyMs + (maxBlockFrames * 1000) / sampleRate,
     getReportedLatencyMs: () => reportedLatencyMs,
     // What has already left for a Bluetooth speaker still sounds.
-    close: () => stopAt(scheduler.getTimeUs() + hiddenLatencyMs * 1000, 0),
+    close: () => stopAt(scheduler.getTimeUs() + hiddenLatencyMs * 1000, { isSystemStop: false }),
   };
 
   return {
     ring,
     recording,
     isStopped: () => isStopped,
-    abort: () => stopAt(scheduler.getTimeUs(), Math.min(SYSTEM_FADE_US, pipelineUs)),
+    abort: () => stopAt(scheduler.getTimeUs(), { isSystemStop: true }),
     insertDelay(durationMs) {
       insertedFrames += toFrameCount(durationMs);
     },

@@ -90,6 +90,14 @@ test('a write with less notice than the output buffer is lost', async () => {
   assert.equal((await house.measure(0.5)).rooms.Room.peak, 0);
 });
 
+test('closing a ring that is sounding is a click', async () => {
+  const { house, ring } = await openOutput();
+  ring.write(0, new Float32Array(4 * ring.sampleRate).fill(0.5));
+  await house.run(0.2);
+  ring.close();
+  assert.equal((await house.measure(0.1)).rooms.Room.clickCount, 1);
+});
+
 test('a microphone hears a frame at its timestamp plus the hidden latency', async () => {
   const { house, machine, writeImpulse } = await openOutput({
     output: { reportedLatencyMs: 50, hiddenLatencyMs: 120, timestampNoiseUs: 0 },

@@ -14,11 +14,13 @@ const KERNEL = Float64Array.from({ length: KERNEL_RADIUS * KERNEL_STEPS_PER_FRAM
 export function createRecording(sampleRate, frameClock) {
   const ring = createPcmRing(sampleRate * CAPACITY_SECONDS, 1);
   let endUs = Infinity;
+  let systemStopFrame = Infinity;
 
-  /** Silences everything from `trueUs` on, over `fadeUs`. */
-  function stopAt(trueUs, fadeUs) {
-    ring.rampGain(0, Math.ceil(frameClock.getFrame(trueUs)), Math.round((fadeUs * sampleRate) / 1e6));
-    endUs = trueUs + fadeUs;
+  /** Silences everything from `trueUs` on. `isSystemStop` marks a cut that the app had no chance to fade. */
+  function stopAt(trueUs, { isSystemStop }) {
+    ring.rampGain(0, Math.ceil(frameClock.getFrame(trueUs)), 0);
+    endUs = trueUs;
+    if (isSystemStop) systemStopFrame = frameClock.getFrame(trueUs);
   }
 
   /** Adds the mono sound at the true times `startUs + index * stepUs` to `samples`. */
@@ -42,5 +44,14 @@ export function createRecording(sampleRate, frameClock) {
     }
   }
 
-  return { sampleRate, ...frameClock, write: ring.write, read: ring.read, stopAt, mixInto, getEndUs: () => endUs };
+  return {
+    sampleRate,
+    ...frameClock,
+    write: ring.write,
+    read: ring.read,
+    stopAt,
+    mixInto,
+    getEndUs: () => endUs,
+    getSystemStopFrame: () => systemStopFrame,
+  };
 }

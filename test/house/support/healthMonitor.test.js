@@ -10,6 +10,6 @@ test('a green dot on a room that is 30 ms late fails the run', async () => {
 
 test('a green dot on a room that should sound and does not fails the run', async () => {
   const { house, speakers } = await startMonitoredSession({ speakers: [{}], settleSeconds: 1 });
-  speakers[0].output.getRecording().stopAt(house.getTrueTimeUs(), 0);
+  speakers[0].output.getRecording().stopAt(house.getTrueTimeUs(), { isSystemStop: true });
   await assert.rejects(house.run(3), /a green dot over silence/);
 });
