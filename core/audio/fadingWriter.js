@@ -39,10 +39,11 @@ export function createFadingWriter({ sampleRate, write }) {
     endFrame = frame + fadeFrames;
   }
 
-  /** Crossfades the tail into `pcm`, which covers the same frames. */
+  /** Crossfades the tail into `pcm`, which covers the same frames. Easing hides the tone filter's start-up transient. */
   function crossfadeTail(pcm) {
     for (let index = 0; index < tailLength; index += 1) {
-      tail[index] += ((pcm[index] - tail[index]) * ((index >> 1) + 1)) / fadeFrames;
+      const weight = (1 - Math.cos((Math.PI * ((index >> 1) + 1)) / fadeFrames)) / 2;
+      tail[index] += (pcm[index] - tail[index]) * weight;
     }
   }
 
