@@ -12,6 +12,8 @@ const SLOT_US = MAX_CHIRP_DURATION_US + ROOM_DELAY_RANGE_US.max;
 const LEAD_IN_US = 1_000_000;
 /** Rooms wait this long past the last slot for the end message, then bring the music back by themselves. */
 const END_MARGIN_MS = 1000;
+/** A room's clock error is stored as part of its tuned delay, so it must be within what a green health dot allows. */
+const MAX_SYNC_ERROR_US = 5000;
 const PROGRESS_INTERVAL_MS = 250;
 
 function buildRoomResult({ id, name }, alignment) {
@@ -36,8 +38,7 @@ export function createTuning(context) {
     return [...(sourcePlaysAlong ? [context.getSelfId()] : []), ...speakerIds].map((id) => rooms[id]);
   }
 
-  /** A clock error would be stored as part of the room's delay, and would outlast its cause. */
-  const isOutOfSync = (room) => ['amber', 'red'].includes(stores.stats.getState().byId[room.id]?.health);
+  const isOutOfSync = (room) => stores.stats.getState().byId[room.id]?.syncErrorUs >= MAX_SYNC_ERROR_US;
 
   function sendTunedDelay({ roomId, routeKey, tunedDelayUs }) {
     messages.sendToRoom(roomId, APPLY_MESSAGE.type, { routeKey, tunedDelayUs });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DatagramType } from '@roomchoir/core/protocol/datagram.js';
 
-import { assertAtMost, assertSteady } from '../index.js';
+import { WIFI_PRESETS, assertAtMost, assertSteady } from '../index.js';
 import { startAudibleSession } from './support/listeningPosition.js';
 
 async function startTuning(seed) {
@@ -110,9 +110,8 @@ test('a source with no speaker is told so without the microphone being opened', 
 });
 
 test('no delay is stored while a room is out of sync', async () => {
-  const { house, source, speakers, tuneRooms } = await startAudibleSession({ seed: 11, speakers: [{}] });
-  speakers[0].wifi.setConditions({ maxDatagramBytes: 500 });
-  await house.waitUntil(() => source.getState('stats').byId[speakers[0].id].health === 'red');
+  const wifi = { ...WIFI_PRESETS.quiet, delayMs: 15 };
+  const { speakers, tuneRooms } = await startAudibleSession({ seed: 11, wifi, speakers: [{}] });
 
   const { failure } = await tuneRooms();
 

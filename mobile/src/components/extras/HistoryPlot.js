@@ -46,7 +46,7 @@ export function HistoryPlot({ label, tone, points, currentValue, minScale, forma
           <Line x1={0} x2={width} y1={0} y2={0} stroke={colors.track} strokeDasharray="2 4" />
           <Line x1={0} x2={width} y1={PLOT_HEIGHT} y2={PLOT_HEIGHT} stroke={colors.track} />
           <Path d={areaPath} fill={colors.tints[tone]} />
-          <Path d={linePath} fill="none" stroke={colors[tone]} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
+          <Path d={linePath} fill="none" stroke={colors.inks[tone]} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
         </G>
       </Svg>
     </View>
