@@ -38,8 +38,11 @@ export const isBeyondRecovery = (status) =>
   status.neededBufferMs > Math.max(MAX_MS, status.leadMs + LEAD_MARGIN_MS) ||
   status.lossPercent > MAX_RECOVERABLE_LOSS_PERCENT;
 
-/** Chooses the session's one buffer from the rooms' statuses, and announces each change on `timeline`. */
-export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
+/**
+ * Chooses the session's one buffer from the rooms' statuses, and announces each change on `timeline`. Shrinking leaves
+ * `maxStallMs` above the floor, because 30 clean seconds do not predict the user's next tap.
+ */
+export function createBufferControl({ timeline, bufferMode, startTimeUs, maxStallMs = 0 }) {
   const unrecoverableUntilUs = new Map();
   let mode = bufferMode;
   let targetMs = INITIAL_MS[mode];
@@ -140,7 +143,7 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs }) {
     if (targetMs !== toMs) return announceChange(0, renderedUntilUs, nowUs);
 
     const isClean = nowUs - Math.max(cleanSinceUs, startUs) >= CLEAN_US;
-    if (mode === 'adaptive' && isClean && targetMs - SHRINK_MS >= floorMs) {
+    if (mode === 'adaptive' && isClean && targetMs - SHRINK_MS >= floorMs + maxStallMs) {
       tryStartRamp(-SHRINK_MS, rooms, renderedUntilUs, nowUs);
     }
   }

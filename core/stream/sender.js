@@ -22,7 +22,12 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
   const { clock, cipher } = ports;
   const localRoom = createRoom({ clock, sourceClock: IDENTITY_CLOCK });
   const { timeline } = localRoom;
-  const bufferControl = createBufferControl({ timeline, bufferMode, startTimeUs: clock.getTimeUs() });
+  const bufferControl = createBufferControl({
+    timeline,
+    bufferMode,
+    startTimeUs: clock.getTimeUs(),
+    maxStallMs: clock.maxStallMs,
+  });
   const transmitter = createTransmitter({ ports, timeline, getAudioKey: () => audioKeys[0] });
   const packetizer = createPacketizer({ clock, onChunk: handleChunk });
   const speakers = new Map();
@@ -53,7 +58,14 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
 
   function addSpeaker(id, endpoint) {
     speakersByKeyId.delete(speakers.get(id)?.reportKey.id);
-    const speaker = createSpeakerStream({ cipher, id, keyId: keyCount++, endpoint, startTimeUs: clock.getTimeUs() });
+    const speaker = createSpeakerStream({
+      cipher,
+      id,
+      keyId: keyCount++,
+      endpoint,
+      startTimeUs: clock.getTimeUs(),
+      maxStallMs: clock.maxStallMs,
+    });
     speakers.set(id, speaker);
     speakersByKeyId.set(speaker.reportKey.id, speaker);
     updateEndpoints();

@@ -1,3 +1,6 @@
+/** The screens render on the engine's thread. Opening a sheet takes 40 ms in Chromium; this allows twice that. */
+const MAX_STALL_MS = 80;
+
 /** The clock port. Any number of callers can start ticks: the one native timer runs at the shortest interval. */
 export function createClockPort(nativeClock) {
   const timers = new Set();
@@ -42,5 +45,10 @@ export function createClockPort(nativeClock) {
     };
   }
 
-  return { getTimeUs: () => nativeClock.getTimeUs(), getWallTimeMs: () => Date.now(), startTicks };
+  return {
+    getTimeUs: () => nativeClock.getTimeUs(),
+    getWallTimeMs: () => Date.now(),
+    startTicks,
+    maxStallMs: MAX_STALL_MS,
+  };
 }
