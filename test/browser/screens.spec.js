@@ -178,7 +178,7 @@ test.describe('accessible in both themes, with nothing cut off in German at 320 
     for (const key of ['name.label', 'language', 'feedback.title', 'privacy.title', 'licenses.title']) {
       await auditSheet(t(`settings:${key}`));
     }
-    await auditSheet(t('settings:licenses.title'), 'zustand');
+    await auditSheet(t('settings:licenses.title'), 'MIT');
   });
 
   test('the account sheets', async ({ page, devServer, startTour }) => {
