@@ -32,6 +32,7 @@ function createRecordedMachine({ left, right }, room, startUs) {
     getFrame: (timeUs) => (timeUs - startUs) / FRAME_US,
     getTrueTimeUs: (frame) => startUs + frame * FRAME_US,
     getEndUs: () => Infinity,
+    getSystemStopFrame: () => Infinity,
     read: (frame, pcm) => pcm.forEach((_, index) => (pcm[index] = (index % 2 ? right : left)[frame + (index >> 1)])),
   };
   return { name: `room${room}`, output: { getRecording: () => recording } };
