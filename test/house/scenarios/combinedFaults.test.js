@@ -48,6 +48,8 @@ async function runFaults(seed) {
     await random.pickItem(Object.values(FAULTS))({ house, source, random, room: random.pickItem(rooms) });
     await house.run(random.getUniform(0.2, 0.8));
   }
+  // A slow output is the one fault that does not end by itself. In Extra stable it leaves busy Wi-Fi too little time.
+  for (const room of rooms) room.output.changeRoute({ route: BLUETOOTH_ROUTE });
   await house.run(6);
   return { house, sound: measurement.stop() };
 }
