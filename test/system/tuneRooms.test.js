@@ -12,6 +12,7 @@ import { SAMPLE_RATE } from './rig/recording.js';
 const HIDDEN_DELAYS_MS = [0, 180, 37, 400, 5];
 const CLICK_INTERVAL_FRAMES = SAMPLE_RATE;
 const CLICK_COUNT = 150;
+const CLOCK_SETTLING_MS = 5000;
 
 async function playClicks(rig) {
   const pcm = new Int16Array(2 * CLICK_INTERVAL_FRAMES * CLICK_COUNT);
@@ -47,6 +48,7 @@ test('Tune rooms aligns four speakers behind delays that PulseAudio does not rep
   const isInSync = ({ rooms }) => rooms.filter(({ stats }) => stats?.health === 'green').length === rig.apps.length;
   await source.waitForStatus('has every room in sync', isInSync);
   await playClicks(rig);
+  await rig.record(CLOCK_SETTLING_MS);
   const before = await waitUntil('every room plays', () => measureSpread(rig));
 
   await source.runCommand('call', 'tuneRooms');
