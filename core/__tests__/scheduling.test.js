@@ -62,3 +62,15 @@ test('one key cannot spend the rate budget of the others', () => {
   const results = ['first', 'first', 'first', 'second', 'third'].map((key) => limiter.tryAcquire(key));
   assert.deepEqual(results, [true, true, false, true, false]);
 });
+
+test('a system sleep inside a step does not delay the next step', (t) => {
+  const { clock, tickAfter, scheduler } = createManualScheduler();
+  const onResult = t.mock.fn();
+  function* runSuspendedSteps() {
+    clock.timeMs += 8 * 3_600_000;
+    yield;
+  }
+  createStepQueue(scheduler).enqueue(runSuspendedSteps(), 0, onResult);
+  for (const delayMs of [0, 100]) tickAfter(delayMs);
+  assert.equal(onResult.mock.callCount(), 1);
+});

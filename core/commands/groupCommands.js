@@ -27,11 +27,11 @@ export function createGroupCommands(context, { sharing }) {
     const { speakerIds, rooms } = stores.session.getState().source;
     if (speakerIds.length === 0) throw createError('invalidInput', 'A group needs at least one speaker.');
     const groups = Object.values(getGroups());
-    const namesake = groups.find((group) => group.name.toLowerCase() === name.toLowerCase());
-    if (!namesake && groups.length >= MAX_GROUP_COUNT) {
+    const existingGroup = groups.find((group) => group.name.toLowerCase() === name.toLowerCase());
+    if (!existingGroup && groups.length >= MAX_GROUP_COUNT) {
       throw createError('limitReached', `A device keeps at most ${MAX_GROUP_COUNT} groups.`);
     }
-    const id = namesake?.id ?? generateId(ports.cipher);
+    const id = existingGroup?.id ?? generateId(ports.cipher);
     const speakers = speakerIds.map((deviceId) => {
       const { volume, channel } = rooms[deviceId];
       return { deviceId, volume, channel };

@@ -32,7 +32,7 @@ export function createSharingCommands(context, { sharing, consent }) {
   return {
     startSharing,
     inviteSpeaker,
-    removeSpeaker: (id) => sessions.source?.remove(parseInput(deviceIdSchema, id, 'id')),
+    removeSpeaker: (id) => sessions.source?.removeSpeaker(parseInput(deviceIdSchema, id, 'id')),
     stopSharing: () => sharing.stop({ shouldPausePlayer: false }),
     stopPlaying: () => sessions.speaker?.end('left'),
     answerTakeover: (shouldTakeOver) =>

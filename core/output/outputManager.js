@@ -1,5 +1,5 @@
 import { updateStore } from '../stores/updateStore.js';
-import { createRingKeeper, GAIN_RAMP_MS } from './ringKeeper.js';
+import { createRingManager, GAIN_RAMP_MS } from './ringManager.js';
 import { createRouteMonitor } from './routeMonitor.js';
 import { convertVolumeToGain } from './volume.js';
 
@@ -7,7 +7,7 @@ import { convertVolumeToGain } from './volume.js';
 export function createOutputManager(context) {
   const { ports, stores, scheduler } = context;
   const routeMonitor = createRouteMonitor(context);
-  const ringKeeper = createRingKeeper(context, update);
+  const ringManager = createRingManager(context, update);
   const leases = new Set();
   const listeners = new Set();
   let stream = null;
@@ -18,18 +18,18 @@ export function createOutputManager(context) {
 
   function tick() {
     stream?.tick();
-    ringKeeper.getCurrent()?.player.tick();
+    ringManager.getCurrent()?.player.tick();
   }
 
   function getPauseReason() {
     if (leases.size === 0) return null;
     if (ports.output.getState().isInterrupted) return 'interrupted';
     if (stores.output.getState().droppedRoute) return 'routeDropped';
-    return ringKeeper.hasOpenFailed() ? 'outputUnavailable' : null;
+    return ringManager.hasOpenFailed() ? 'outputUnavailable' : null;
   }
 
   function applyGain(rampMs = GAIN_RAMP_MS) {
-    const ring = ringKeeper.getCurrent()?.ring;
+    const ring = ringManager.getCurrent()?.ring;
     const requestedGain = [...leases].find((lease) => lease.gain !== null)?.gain ?? roomGain;
     const gain = audible ? Math.min(requestedGain, convertVolumeToGain(stores.preferences.getState().volumeLimit)) : 0;
     if (!ring || (ring === applied.ring && gain === applied.gain)) return;
@@ -41,7 +41,7 @@ export function createOutputManager(context) {
   function update() {
     const pauseReason = getPauseReason();
     const previous = audible;
-    audible = pauseReason === null ? ringKeeper.getCurrent() : null;
+    audible = pauseReason === null ? ringManager.getCurrent() : null;
     applyGain();
     if (audible !== previous) {
       listeners.forEach((listener) => listener());
@@ -52,7 +52,7 @@ export function createOutputManager(context) {
 
   function updateLeases() {
     const usages = [...leases].map((lease) => lease.usage);
-    ringKeeper.setUsage(usages.includes('source') ? 'source' : (usages[0] ?? null));
+    ringManager.setUsage(usages.includes('source') ? 'source' : (usages[0] ?? null));
     if (leases.size > 0) {
       removeTickListener ??= scheduler.addTickListener(tick);
     } else {
@@ -113,7 +113,7 @@ export function createOutputManager(context) {
   function close() {
     unsubscribe();
     routeMonitor.close();
-    ringKeeper.close();
+    ringManager.close();
   }
 
   return {

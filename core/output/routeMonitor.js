@@ -2,7 +2,7 @@ import { MAX_ROUTE_KEY_LENGTH } from '../model/limits.js';
 import { coerceName } from '../model/schemas.js';
 import { updateStore } from '../stores/updateStore.js';
 
-/** A route change this soon after the user chose an output is that choice. A Bluetooth switch takes about 2 s. */
+/** A change to the built-in route this soon after its selection is no drop. A Bluetooth switch takes about 2 s. */
 const SELECTION_TIMEOUT_MS = 3000;
 
 function normalizeRoute({ key, kind, label }) {
@@ -29,7 +29,9 @@ export function createRouteMonitor({ ports, stores, scheduler }) {
   }
 
   function selectDevice(deviceId) {
-    selectedMs = scheduler.getTimeMs();
+    // The system's default (null) may be the built-in output, and an absent device falls back to it.
+    const kind = ports.output.getState().devices?.find(({ id }) => id === deviceId)?.kind ?? 'builtin';
+    selectedMs = kind === 'builtin' ? scheduler.getTimeMs() : -Infinity;
     ports.output.selectDevice?.(deviceId);
     publish();
   }

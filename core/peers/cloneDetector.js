@@ -1,13 +1,17 @@
 import { areBytesEqual } from '../protocol/bytes.js';
 import { decodeCloneProof, encodeCloneProof } from '../protocol/cloneProof.js';
 
+/** The same as for a failed write to `storage`. */
+const RETRY_DELAY_MS = 5000;
+
 /**
  * Finds another running device with our key, as after copying a disk image. The one that started later takes a new
  * key. A heartbeat alone, which anyone can copy, changes nothing.
  */
-export function createCloneDetector({ ports, identity, postNotice }) {
+export function createCloneDetector({ ports, scheduler, identity, postNotice }) {
   const { instanceId, startedAt } = identity;
   let isReplacingKey = false;
+  let hasFailed = false;
 
   const getSelf = () => ({ secretKey: identity.getKeyPair().secretKey, instanceId, startedAt });
 
@@ -27,7 +31,9 @@ export function createCloneDetector({ ports, identity, postNotice }) {
       await identity.replaceKeyPair();
       isReplacingKey = false;
     } catch {
-      postNotice('saveFailed');
+      if (!hasFailed) postNotice('saveFailed');
+      hasFailed = true;
+      scheduler.startTimeout(replaceKey, RETRY_DELAY_MS);
     }
   }
 

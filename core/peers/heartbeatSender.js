@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 500;
 const HEARTBEAT_POLL_COUNT = 6;
 /** Every 4.5 s, for devices that are remembered or were seen before, and do not answer now. */
 const SEARCH_POLL_COUNT = 9;
-/** News is repeated at this many polls, against loss. */
+/** A changed heartbeat is repeated at this many polls, in case of packet loss. */
 const REPEAT_POLL_COUNT = 3;
 
 /** Decides when heartbeats go out, and to which endpoints. */

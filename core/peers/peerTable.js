@@ -15,7 +15,7 @@ const REMOVAL_TIMEOUT_MS = 60_000;
 export function createPeerTable({ stores, scheduler, savedDevices, getWallTimeMs }, onChange) {
   const peers = new Map();
 
-  const getSilenceMs = (peer) => scheduler.getTimeMs() - peer.heardMs;
+  const getSilenceMs = (peer) => scheduler.getTimeMs() - peer.lastReceivedMs;
 
   function isKnownDevice(id) {
     const { devices, trustedHosts } = stores.saved.getState();
@@ -41,7 +41,7 @@ export function createPeerTable({ stores, scheduler, savedDevices, getWallTimeMs
   function refresh(version, body, endpoint) {
     const peer = findPeer((other) => isSameEndpoint(other.endpoint, endpoint) && areBytesEqual(other.body, body));
     if (!peer || peer.isLost || peer.version !== version) return null;
-    peer.heardMs = scheduler.getTimeMs();
+    peer.lastReceivedMs = scheduler.getTimeMs();
     return peer;
   }
 
@@ -49,7 +49,7 @@ export function createPeerTable({ stores, scheduler, savedDevices, getWallTimeMs
   function record(id, heartbeat, body, endpoint) {
     if (isResponsive(id) && !isSameEndpoint(peers.get(id).endpoint, endpoint)) return;
     if (!tryReserveEntry(id)) return;
-    const times = { heardMs: scheduler.getTimeMs(), lastSeenAt: getWallTimeMs() };
+    const times = { lastReceivedMs: scheduler.getTimeMs(), lastSeenAt: getWallTimeMs() };
     const instanceId = base64.fromByteArray(heartbeat.instanceId);
     peers.set(id, { ...heartbeat, ...times, id, instanceId, endpoint, body: new Uint8Array(body), isLost: false });
     onChange();

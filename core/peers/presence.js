@@ -16,7 +16,7 @@ export function createPresence(context) {
   const { ports, stores, scheduler, peerTable, addressBook, getSelfId } = context;
   const sender = createHeartbeatSender(context);
   const cloneDetector = createCloneDetector(context);
-  const strangerLimiter = createKeyedRateLimiter(scheduler, UNSEALED_RATE);
+  const unknownDeviceLimiter = createKeyedRateLimiter(scheduler, UNSEALED_RATE);
   const knownDeviceLimiter = createKeyedRateLimiter(scheduler, UNSEALED_RATE);
   const lookups = new Set();
   let isDiscoverable = true;
@@ -28,7 +28,7 @@ export function createPresence(context) {
   const isActive = () => isStarted && (isDiscoverable || !isIdle());
 
   function tryAcquireBudget(endpoint) {
-    const limiter = peerTable.hasKnownDeviceAt(endpoint) ? knownDeviceLimiter : strangerLimiter;
+    const limiter = peerTable.hasKnownDeviceAt(endpoint) ? knownDeviceLimiter : unknownDeviceLimiter;
     return limiter.tryAcquire(formatEndpoint(endpoint));
   }
 

@@ -24,8 +24,8 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
   const releaseFastTicks = scheduler.holdFastTicks();
   let endpoint = firstEndpoint;
   let listener = null;
-  let heardMs = scheduler.getTimeMs();
-  let silenceTimeout = { durationMs: REJOIN_TIMEOUT_MS, setMs: heardMs };
+  let lastReceivedMs = scheduler.getTimeMs();
+  let silenceTimeout = { durationMs: REJOIN_TIMEOUT_MS, setMs: lastReceivedMs };
   let transmittedMs = -Infinity;
   let flushedMs = -Infinity;
   let retryCount = 0;
@@ -33,7 +33,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
   let cancelTimer = null;
   let isClosed = false;
 
-  const getSilenceMs = () => scheduler.getTimeMs() - heardMs;
+  const getSilenceMs = () => scheduler.getTimeMs() - lastReceivedMs;
 
   function getTargetEndpoints() {
     if (retryCount <= MAX_SINGLE_ENDPOINT_RETRY_COUNT) return [endpoint];
@@ -48,7 +48,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
 
   function getNextTransmissionMs() {
     if (queue.hasUnacknowledged()) return transmittedMs + getRetransmissionDelayMs(retryCount);
-    return queue.hasCoalesced() ? flushedMs + COALESCING_INTERVAL_MS : heardMs + PING_AFTER_SILENCE_MS;
+    return queue.hasCoalesced() ? flushedMs + COALESCING_INTERVAL_MS : lastReceivedMs + PING_AFTER_SILENCE_MS;
   }
 
   function prepareTransmission() {
@@ -72,7 +72,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
   }
 
   function handleTimer() {
-    if (scheduler.getTimeMs() < Math.max(heardMs, silenceTimeout.setMs) + silenceTimeout.durationMs) {
+    if (scheduler.getTimeMs() < Math.max(lastReceivedMs, silenceTimeout.setMs) + silenceTimeout.durationMs) {
       transmitWhenDue();
       return;
     }
@@ -103,7 +103,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
     const frame = cipher.open(DatagramType.message, payload, frameSchema);
     if (!frame) return;
     endpoint = senderEndpoint;
-    heardMs = scheduler.getTimeMs();
+    lastReceivedMs = scheduler.getTimeMs();
     retryCount = 0;
     isAcknowledgementDue = frame.messages.length > 0;
     for (const [type, unparsedBody] of queue.acceptFrame(frame)) {
@@ -136,7 +136,7 @@ export function createLink({ ports, scheduler, addressBook }, { peer, endpoint: 
 
   /** Counts the authenticated stream datagrams of the same peer as activity. */
   function reportStreamSilence(silenceUs) {
-    heardMs = Math.max(heardMs, scheduler.getTimeMs() - silenceUs / 1000);
+    lastReceivedMs = Math.max(lastReceivedMs, scheduler.getTimeMs() - silenceUs / 1000);
   }
 
   /** A changed timeout counts from now, so that shortening it does not end the link at once. */

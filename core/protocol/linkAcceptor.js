@@ -8,7 +8,7 @@ import { HandshakePriority } from './handshakePriority.js';
 /** Outlasts both of the client's answer timeouts. The cookie key is discarded then. */
 const HANDSHAKE_LIFETIME_MS = 10_000;
 /** A handshake takes about 50 ms of an old phone's thread, so strangers get at most a tenth of it. */
-const STRANGER_RATE = { perKey: { burstCount: 5, refillMs: 2000 }, total: { burstCount: 10, refillMs: 500 } };
+const UNKNOWN_DEVICE_RATE = { perKey: { burstCount: 5, refillMs: 2000 }, total: { burstCount: 10, refillMs: 500 } };
 /** A budget of their own keeps known devices reachable while strangers exhaust theirs. */
 const KNOWN_DEVICE_RATE = { perKey: { burstCount: 10, refillMs: 500 }, total: { burstCount: 20, refillMs: 250 } };
 /** A corrupted INITIATE must not end the handshake, and repeated ones must not cost unbounded work. */
@@ -18,7 +18,7 @@ const MAX_INITIATE_COUNT = 3;
 export function createLinkAcceptor(context, { linkTable, stepQueue, onLink }) {
   const { ports, scheduler, identity, peerTable } = context;
   const handshakes = new Map();
-  const strangerLimiter = createKeyedRateLimiter(scheduler, STRANGER_RATE);
+  const unknownDeviceLimiter = createKeyedRateLimiter(scheduler, UNKNOWN_DEVICE_RATE);
   const knownDeviceLimiter = createKeyedRateLimiter(scheduler, KNOWN_DEVICE_RATE);
 
   function startHandshake(linkId, hello, endpoint, priority) {
@@ -45,9 +45,9 @@ export function createLinkAcceptor(context, { linkTable, stepQueue, onLink }) {
     }
     // HELLO does not name its sender, so the budget is chosen by its endpoint.
     const isKnown = peerTable.hasKnownDeviceAt(endpoint);
-    const limiter = isKnown ? knownDeviceLimiter : strangerLimiter;
+    const limiter = isKnown ? knownDeviceLimiter : unknownDeviceLimiter;
     if (!limiter.tryAcquire(formatEndpoint(endpoint))) return;
-    const priority = isKnown ? HandshakePriority.firstHalf : HandshakePriority.stranger;
+    const priority = isKnown ? HandshakePriority.firstHalf : HandshakePriority.unknownDevice;
     startHandshake(linkId, new Uint8Array(payload), endpoint, priority);
   }
 

@@ -38,12 +38,12 @@ export function createSavedDevices({ stores, getWallTimeMs }) {
     storeDevice({ id, name, alias, platform, address, port, hasPlayed, lastSeenAt: getWallTimeMs(), ...changes });
   }
 
-  function rememberPartner(link) {
+  function rememberLinkPeer(link) {
     remember({ ...link.peer, ...link.getEndpoint() }, { hasPlayed: true });
   }
 
-  /** A partner may have moved or been renamed since it joined. */
-  function refreshPartner(link, name) {
+  /** A peer's endpoint or name may have changed since it joined. */
+  function refreshLinkPeer(link, name) {
     update(link.peer.id, { ...link.getEndpoint(), name });
   }
 
@@ -66,5 +66,13 @@ export function createSavedDevices({ stores, getWallTimeMs }) {
     updateStore(stores.saved, { speakerConfigs: { ...stores.saved.getState().speakerConfigs, [deviceId]: config } });
   }
 
-  return { update, remember, rememberPartner, refreshPartner, forget, getRoomConfig, saveRoomConfig };
+  /** The two are in different storage items, and `startSharing` rejects an id whose device record did not load. */
+  function pruneLastSpeakers() {
+    const { devices, lastSpeakerIds } = stores.saved.getState();
+    updateStore(stores.saved, { lastSpeakerIds: lastSpeakerIds.filter((id) => id in devices) });
+  }
+
+  pruneLastSpeakers();
+
+  return { update, remember, rememberLinkPeer, refreshLinkPeer, forget, getRoomConfig, saveRoomConfig };
 }

@@ -1,5 +1,7 @@
 /** After a step, the thread is left to the audio for this share of the step's duration. */
 const IDLE_RATIO = 0.5;
+/** No X25519 operation takes twice this long; a step that does was interrupted by system sleep. */
+const MAX_IDLE_MS = 100;
 
 /** Runs generators one step a tick: the lowest `priority` first, and equal ones in order of arrival. */
 export function createStepQueue(scheduler) {
@@ -22,7 +24,7 @@ export function createStepQueue(scheduler) {
     const [job] = jobs;
     const { done, value } = job.steps.next();
     const endMs = scheduler.getTimeMs();
-    idleUntilMs = endMs + (endMs - startMs) * IDLE_RATIO;
+    idleUntilMs = endMs + Math.min((endMs - startMs) * IDLE_RATIO, MAX_IDLE_MS);
     if (!done) return;
     removeJob(job);
     job.onResult(value);

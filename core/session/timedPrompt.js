@@ -22,6 +22,6 @@ export function createTimedPrompt({ stores, scheduler, getWallTimeMs }, { name, 
     updateStore(stores.prompts, { [name]: null });
   }
 
-  /** A request that the user welcomed does not count toward the limit. */
-  return { tryShow, hide, markWelcome: limiter.refund };
+  /** A request that the user allowed does not count toward the limit. */
+  return { tryShow, hide, refundRateLimit: limiter.refund };
 }

@@ -8,10 +8,9 @@ import { createDocumentWriter } from './documentWriter.js';
  */
 async function readDocument(storage, document, key = document.key) {
   const text = (await storage.getItem(key)) ?? null;
-  if (text === null) return { key, state: {}, isDamaged: false };
+  if (text === null) return { key, text, state: {}, isDamaged: false };
   const { state, isNewer, isDamaged } = decodeDocument(document, text);
-  if (isDamaged) await storage.setItem(`${key}.damaged`, text);
-  if (!isNewer) return { key, state, isDamaged };
+  if (!isNewer) return { key, text, state, isDamaged };
   const own = await readDocument(storage, document, `${key}.v${STORAGE_VERSION}`);
   return { ...own, state: { ...state, ...own.state } };
 }
@@ -21,18 +20,18 @@ async function persistDocument(context, document) {
   const store = context.stores[document.storeName];
   const fieldNames = getFieldNames(document);
   const [reading] = await Promise.allSettled([readDocument(storage, document)]);
-  let key = reading.value?.key;
+  const isDamaged = reading.value?.isDamaged ?? true;
+  let key = isDamaged ? null : reading.value.key;
 
-  /** An item that could not be read at start-up may be intact, so it is set aside before its first write. */
-  async function resolveUnreadKey() {
-    const unread = await readDocument(storage, document);
-    const text = await storage.getItem(unread.key);
-    if (text) await storage.setItem(`${unread.key}.damaged`, text);
-    return unread.key;
+  /** Copies an item that was damaged or unreadable at start-up, and resolves to its key, which may then be written. */
+  async function backUpDamagedItem() {
+    const item = reading.value ?? (await readDocument(storage, document));
+    if (item.text !== null) await storage.setItem(`${item.key}.damaged`, item.text);
+    return item.key;
   }
 
   const writer = createDocumentWriter(context, async () => {
-    key ??= await resolveUnreadKey();
+    key ??= await backUpDamagedItem();
     await storage.setItem(key, encodeDocument(document, store.getState()));
   });
 
@@ -41,7 +40,7 @@ async function persistDocument(context, document) {
   store.subscribe((state, previous) => {
     if (fieldNames.some((field) => state[field] !== previous[field])) writer.markDirty();
   });
-  return { flush: writer.flush, isDamaged: reading.value?.isDamaged ?? true };
+  return { flush: writer.flush, isDamaged };
 }
 
 /** Loads the stored documents into their stores, and from then on saves each one whenever its fields change. */

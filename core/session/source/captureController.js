@@ -8,6 +8,7 @@ const REFUSAL_CODES = ['captureRefused', 'capturePermissionBlocked'];
 /** Starts and stops the capture port, one call at a time, and relays its events. */
 export function createCaptureController({ ports, stores, sessions }, { onEnded }) {
   let lastOperation = Promise.resolve();
+  let pendingStartCount = 0;
   let isCapturing = false;
   let isBlocked = false;
 
@@ -34,27 +35,39 @@ export function createCaptureController({ ports, stores, sessions }, { onEnded }
     return result;
   }
 
-  /** Resolves to null once capture runs, and otherwise to the code of the notice that explains why not. */
-  function start() {
+  async function startPort() {
+    isBlocked = false;
+    isCapturing = true;
+    await ports.capture.start(listeners);
+  }
+
+  /**
+   * Resolves to the notice code of a failure, or to null. The port is not started if `isCancelled()` is true once the
+   * earlier calls have settled.
+   */
+  function start(isCancelled) {
+    pendingStartCount += 1;
     return enqueue(async () => {
-      isBlocked = false;
-      isCapturing = true;
       try {
-        await ports.capture.start(listeners);
+        if (!isCancelled()) await startPort();
         return null;
       } catch (error) {
         isCapturing = false;
         return REFUSAL_CODES.includes(error.code) ? error.code : 'captureUnavailable';
+      } finally {
+        pendingStartCount -= 1;
       }
     });
   }
 
-  function stop({ shouldPausePlayer }) {
-    return enqueue(async () => {
+  /** Resolves once the machine's sound is restored, but does not wait for a system dialog that is still open. */
+  async function stop({ shouldPausePlayer }) {
+    const stopped = enqueue(async () => {
       if (!isCapturing) return;
       isCapturing = false;
       await ports.capture.stop({ shouldPausePlayer });
     });
+    if (pendingStartCount === 0) await stopped;
   }
 
   return { start, stop, isBlocked: () => isBlocked };

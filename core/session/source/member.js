@@ -17,6 +17,9 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
   const { links, peerTable, presence, savedDevices, messages } = context;
   const sleepTimer = createSleepTimer(context);
   let link = null;
+  /** Stays open until the new invitation is answered, so that a speaker that did not restart keeps its consent. */
+  let replacedLink = null;
+  let invitedConfig = null;
   let instanceId = null;
   let cancelConnect = null;
   /** Null until the speaker has agreed. */
@@ -28,6 +31,12 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
     status = null;
   }
 
+  /** A group may have been started while the consent dialog was open. Its settings must precede the grant. */
+  function sendConfigChanges() {
+    const config = savedDevices.getRoomConfig(id);
+    if (Object.keys(config).some((field) => config[field] !== invitedConfig[field])) update(config);
+  }
+
   /** The speaker owns its room. Its editable fields count once it has applied all of our edits, so both ends agree. */
   function handleRoomStatus({ revision: appliedRevision, sleepRemainingMs, ...reported }) {
     const isJoining = status === null;
@@ -36,10 +45,12 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
     sleepTimer.setRemainingMs(sleepRemainingMs);
     link.setSilenceTimeoutMs(getSilenceTimeoutMs(link.peer.platform, status.pauseReason));
     if (isJoining) {
+      replacedLink?.close('stopped');
+      sendConfigChanges();
       link.send('grant', sender.addSpeaker(id, link.getEndpoint()));
       // A sleep timer has run on while the dialog was open.
       if (getHostStatus().sleepRemainingMs !== null) sendHostStatus();
-      savedDevices.rememberPartner(link);
+      savedDevices.rememberLinkPeer(link);
       onJoin();
     }
     savedDevices.saveRoomConfig(id, status);
@@ -52,13 +63,16 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
 
   function handleOpen(openedLink) {
     cancelConnect = null;
-    link?.close('stopped');
+    replacedLink?.close('stopped');
+    replacedLink = link;
+    replacedLink?.listen({}, () => (replacedLink = null));
     revokeGrant();
     link = openedLink;
     instanceId = peerTable.get(id)?.instanceId ?? null;
     revision = 0;
     link.listen({ roomStatus: handleRoomStatus, feature: handleFeatureMessage }, onEnd);
-    link.send('invite', { config: savedDevices.getRoomConfig(id), hostStatus: getHostStatus() });
+    invitedConfig = savedDevices.getRoomConfig(id);
+    link.send('invite', { config: invitedConfig, hostStatus: getHostStatus() });
     onChange();
   }
 
@@ -109,8 +123,9 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
 
   function close(reason) {
     cancelConnect?.();
+    replacedLink?.close(reason);
     link?.close(reason);
-    if (status) savedDevices.refreshPartner(link, status.name);
+    if (status) savedDevices.refreshLinkPeer(link, status.name);
   }
 
   if (!peerTable.isResponsive(id)) presence.startSearch(id);

@@ -34,7 +34,7 @@ export function createMemberList(context, { sender, getHostStatus, onChange }) {
     saveLastSpeakers();
   }
 
-  function drop(id, { isDeliberate }) {
+  function removeMember(id, { isDeliberate }) {
     const member = members.get(id);
     const hadJoined = member.getStatus() !== null;
     members.delete(id);
@@ -48,7 +48,7 @@ export function createMemberList(context, { sender, getHostStatus, onChange }) {
     const name = peerList.getDisplayName(id);
     const noticeCode = getNoticeCode(reason, members.get(id).getStatus() !== null);
     if (reason === 'declined') declinedIds.add(id);
-    drop(id, { isDeliberate: reason === 'left' });
+    removeMember(id, { isDeliberate: reason === 'left' });
     if (stores.network.getState().isConnected) postNotice(noticeCode, { name });
   }
 
@@ -67,7 +67,7 @@ export function createMemberList(context, { sender, getHostStatus, onChange }) {
 
   function remove(id) {
     declinedIds.delete(id);
-    if (members.has(id)) drop(id, { isDeliberate: true });
+    if (members.has(id)) removeMember(id, { isDeliberate: true });
     else onChange();
   }
 

@@ -18,15 +18,15 @@ const TAKEOVER_TIMEOUT_MS = YIELD_TIMEOUT_MS + 5000;
  */
 export function createSharing(context) {
   const { ports, stores, scheduler, capabilities, sessions, peerList, savedDevices, postNotice } = context;
-  const capture = createCaptureController(context, { onEnded: () => stopUnasked('captureEnded') });
-  const yielding = createYielding(context, { stopUnasked });
-  const arbiter = createSourceArbiter(context, { stopUnasked, yielding });
-  /** From the tap until the session is live: `{ outcome, isCancelled, withdrawRequest }`. */
+  const capture = createCaptureController(context, { onEnded: () => stopAutomatically('captureEnded') });
+  const yielding = createYielding(context, { stopAutomatically });
+  const arbiter = createSourceArbiter(context, { stopAutomatically, yielding });
+  /** From the tap until the session is live: `{ outcome, isCancelled, cancelRequest }`. */
   let attempt = null;
   let takeoverPlan = null;
 
   function applyPlan({ speakerIds, configsById = {} }) {
-    sessions.source.invite(speakerIds);
+    sessions.source.inviteSpeakers(speakerIds);
     for (const [id, config] of Object.entries(configsById)) {
       if (sessions.source.hasRoom(id)) sessions.source.updateRoom(id, config);
       else savedDevices.saveRoomConfig(id, config);
@@ -53,7 +53,7 @@ export function createSharing(context) {
   async function requestYield(currentAttempt, sourceId) {
     let cleanups;
     const answer = await new Promise((resolve) => {
-      currentAttempt.withdrawRequest = resolve;
+      currentAttempt.cancelRequest = resolve;
       cleanups = [
         context.links.sendRequest(sourceId, 'takeover', () => ({}), resolve),
         scheduler.startTimeout(resolve, TAKEOVER_TIMEOUT_MS),
@@ -69,7 +69,7 @@ export function createSharing(context) {
     if (takeover) updateStore(stores.prompts, { takeover: { ...takeover, isWaiting: true } });
     else publishStarting(header);
 
-    let failureCode = await capture.start();
+    let failureCode = await capture.start(() => currentAttempt.isCancelled);
     if (takeover && !failureCode && !currentAttempt.isCancelled) {
       failureCode = (await requestYield(currentAttempt, takeover.sourceId)) ? null : 'takeoverRefused';
     }
@@ -82,7 +82,7 @@ export function createSharing(context) {
 
     attempt = null;
     sessions.speaker?.end('left');
-    sessions.source = createSourceSession(context, { ...header, stopSharing: stopUnasked });
+    sessions.source = createSourceSession(context, { ...header, stopSharing: stopAutomatically });
     sessions.source.start();
     if (capture.isBlocked()) sessions.source.setCaptureBlocked(true);
     updateStore(stores.prompts, { takeover: null });
@@ -92,7 +92,7 @@ export function createSharing(context) {
   }
 
   function startAttempt(plan, takeover) {
-    const currentAttempt = { isCancelled: false, withdrawRequest: null };
+    const currentAttempt = { isCancelled: false, cancelRequest: null };
     attempt = currentAttempt;
     currentAttempt.outcome = runAttempt(currentAttempt, plan, takeover);
     return currentAttempt.outcome;
@@ -123,22 +123,20 @@ export function createSharing(context) {
     return 'refused';
   }
 
-  /** Resolves once the machine's sound is restored, but does not wait for a system dialog that is still open. */
   async function stop(options) {
     const session = sessions.source;
     if (attempt) attempt.isCancelled = true;
-    attempt?.withdrawRequest?.();
+    attempt?.cancelRequest?.();
     attempt = null;
     sessions.source = null;
     arbiter.stop();
     session?.close();
     updateStore(stores.prompts, { takeover: null });
     if (stores.session.getState().role === 'source') publishIdle(context);
-    const captureStopped = capture.stop(options);
-    if (session) await captureStopped;
+    await capture.stop(options);
   }
 
-  function stopUnasked(noticeCode, params) {
+  function stopAutomatically(noticeCode, params) {
     stop({ shouldPausePlayer: true });
     if (noticeCode) postNotice(noticeCode, params);
   }

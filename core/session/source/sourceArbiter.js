@@ -8,7 +8,7 @@ const CLAIM_RATE = { perKey: { burstCount: 2, refillMs: 10_000 }, total: { burst
 
 const Rank = { newSession: 0, withoutSpeakers: 1, withSpeakers: 2 };
 
-/** A total order on values that both devices see alike, so they cannot both give way. */
+/** A total order on values that both devices see alike, so they cannot both yield. */
 function hasPrecedence(first, second) {
   if (first.rank !== second.rank) return first.rank > second.rank;
   if (first.startedAt !== second.startedAt) return first.startedAt < second.startedAt;
@@ -17,36 +17,39 @@ function hasPrecedence(first, second) {
 
 /**
  * Settles on one source when two have started without seeing each other. Each sends the other a claim. A new session
- * gives way to a stronger claim at once, and an older one treats it as a takeover.
+ * yields to a stronger claim at once, and an older one treats it as a takeover.
  */
-export function createSourceArbiter({ stores, scheduler, links, peerList, getSelfId }, { stopUnasked, yielding }) {
-  let contest = null;
+export function createSourceArbiter(
+  { stores, scheduler, links, peerList, getSelfId },
+  { stopAutomatically, yielding },
+) {
+  let arbitration = null;
 
   function getOwnClaim() {
     const { startedAt, speakerIds } = stores.session.getState().source;
-    if (scheduler.getTimeMs() - contest.startedMs < NEW_SESSION_MS) return { rank: Rank.newSession, startedAt };
+    if (scheduler.getTimeMs() - arbitration.startedMs < NEW_SESSION_MS) return { rank: Rank.newSession, startedAt };
     return { rank: speakerIds.length > 0 ? Rank.withSpeakers : Rank.withoutSpeakers, startedAt };
   }
 
   function sendClaim(peerId) {
-    const { withdrawalsById } = contest;
+    const { cancelCallbacksById } = arbitration;
     // A user who chose to keep sharing is not asked again.
-    const handleAnswer = (answer) => answer !== 'refused' && withdrawalsById.delete(peerId);
-    withdrawalsById.set(peerId, links.sendRequest(peerId, 'claim', getOwnClaim, handleAnswer));
+    const handleAnswer = (answer) => answer !== 'refused' && cancelCallbacksById.delete(peerId);
+    cancelCallbacksById.set(peerId, links.sendRequest(peerId, 'claim', getOwnClaim, handleAnswer));
   }
 
   function sendClaims() {
     for (const { id } of peerList.getSources()) {
-      if (!contest.withdrawalsById.has(id) && contest.limiter.tryAcquire(id)) sendClaim(id);
+      if (!arbitration.cancelCallbacksById.has(id) && arbitration.limiter.tryAcquire(id)) sendClaim(id);
     }
   }
 
   function handleClaim(link, claim) {
-    const ownClaim = contest && { ...getOwnClaim(), id: getSelfId() };
+    const ownClaim = arbitration && { ...getOwnClaim(), id: getSelfId() };
     if (ownClaim && hasPrecedence(ownClaim, { ...claim, id: link.peer.id })) {
       link.close('busy');
     } else if (ownClaim?.rank === Rank.newSession) {
-      stopUnasked('alreadySource', { name: peerList.getProvenName(link.peer) });
+      stopAutomatically('alreadySource', { name: peerList.getProvenName(link.peer) });
       link.close('yielded');
     } else {
       yielding.handleTakeover(link);
@@ -54,9 +57,9 @@ export function createSourceArbiter({ stores, scheduler, links, peerList, getSel
   }
 
   function start() {
-    contest = {
+    arbitration = {
       startedMs: scheduler.getTimeMs(),
-      withdrawalsById: new Map(),
+      cancelCallbacksById: new Map(),
       limiter: createKeyedRateLimiter(scheduler, CLAIM_RATE),
       cleanups: [stores.peers.subscribe(sendClaims), scheduler.startInterval(sendClaims, CLAIM_INTERVAL_MS)],
     };
@@ -64,9 +67,9 @@ export function createSourceArbiter({ stores, scheduler, links, peerList, getSel
   }
 
   function stop() {
-    if (!contest) return;
-    for (const cleanup of [...contest.cleanups, ...contest.withdrawalsById.values()]) cleanup();
-    contest = null;
+    if (!arbitration) return;
+    for (const cleanup of [...arbitration.cleanups, ...arbitration.cancelCallbacksById.values()]) cleanup();
+    arbitration = null;
   }
 
   links.onRequest('claim', handleClaim);

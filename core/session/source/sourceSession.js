@@ -22,7 +22,8 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
   let { masterVolume, sourcePlaysAlong } = stores.preferences.getState();
   let isCaptureBlocked = false;
   let disconnectedMs = null;
-  let sleepEndedMs = null;
+  let isSilencedByTimer = false;
+  let pauseDeadlineMs = -Infinity;
 
   const sender = createStreamSender({
     ports,
@@ -84,10 +85,15 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
 
   function setPlaysAlong(playsAlong) {
     sourcePlaysAlong = playsAlong;
-    sleepEndedMs = null;
+    isSilencedByTimer = false;
     sender.setLocalAudible(playsAlong);
     room.applyGain();
     publish();
+  }
+
+  function inviteSpeakers(speakerIds) {
+    if (speakerIds.length > 0) isSilencedByTimer = false;
+    members.invite(speakerIds);
   }
 
   function updateRoom(roomId, changes) {
@@ -115,20 +121,21 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
   /** Ending the capture would give the music back to this device's loudspeaker, so it goes on until the music stops. */
   function handleSleepTimerEnd() {
     setPlaysAlong(false);
+    isSilencedByTimer = true;
     room.setSleepRemainingMs(null);
     if (sleepTimer.hasEnded()) {
       members.removeAll('sleepTimer');
       setSleepRemainingMs(null);
       ports.media?.sendCommand('pause');
-      sleepEndedMs = scheduler.getTimeMs();
+      pauseDeadlineMs = scheduler.getTimeMs() + PAUSE_TIMEOUT_MS;
     }
     postNotice('sleepTimerEnded');
   }
 
   function stopWhenDue() {
     const nowMs = scheduler.getTimeMs();
-    if (sleepEndedMs !== null) {
-      const hasPaused = nowMs - sleepEndedMs < PAUSE_TIMEOUT_MS && stores.stats.getState().level === 0;
+    if (isSilencedByTimer) {
+      const hasPaused = nowMs < pauseDeadlineMs && stores.stats.getState().level === 0;
       if (ports.media && hasPaused) stopSharing();
     } else if (disconnectedMs !== null && nowMs - disconnectedMs >= REJOIN_TIMEOUT_MS) {
       stopSharing('networkLost');
@@ -172,8 +179,8 @@ export function createSourceSession(context, { id, startedAt, stopSharing }) {
     start,
     close,
     pushCapture: sender.pushCapture,
-    invite: members.invite,
-    remove: members.remove,
+    inviteSpeakers,
+    removeSpeaker: members.remove,
     hasRoom: (roomId) => roomId === selfId || Boolean(members.get(roomId)?.getStatus()),
     sendFeatureMessage: (roomId, message) => members.get(roomId).send('feature', message),
     updateRoom,

@@ -2,7 +2,7 @@ import { YIELD_TIMEOUT_MS } from '../../model/limits.js';
 import { createTimedPrompt } from '../timedPrompt.js';
 
 /** Answers a takeover: at once for a device that is trusted or has played here, and for a stranger after a dialog. */
-export function createYielding(context, { stopUnasked }) {
+export function createYielding(context, { stopAutomatically }) {
   const { stores, sessions, links, trust, peerList } = context;
   const prompt = createTimedPrompt(context, {
     name: 'yieldRequest',
@@ -20,7 +20,7 @@ export function createYielding(context, { stopUnasked }) {
 
   function yieldTo(link) {
     takePromptedLink()?.close('refused');
-    if (sessions.source) stopUnasked('takenOver', { name: peerList.getProvenName(link.peer) });
+    if (sessions.source) stopAutomatically('takenOver', { name: peerList.getProvenName(link.peer) });
     link.close('yielded');
   }
 

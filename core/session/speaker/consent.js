@@ -23,13 +23,15 @@ export function createConsent(context, { isSharing }) {
     return request;
   }
 
-  function accept({ link, invitation }) {
+  function acceptRequest({ link, invitation }) {
     const { id, name } = link.peer;
     if (trust.isTrusted(id)) trust.grant(id, name);
     // Holding the output from one session to the next keeps a dropped route paused.
     const lease = output.acquire();
+    const sleepRemainingMs = sessions.speaker?.getOwnSleepRemainingMs() ?? null;
     sessions.speaker?.end('left', { shouldPublish: false });
     startSpeakerSession(context, link, invitation);
+    sessions.speaker.setOwnSleepRemainingMs(sleepRemainingMs);
     lease.release();
   }
 
@@ -40,7 +42,7 @@ export function createConsent(context, { isSharing }) {
     return sessions.speaker !== null && sessions.speaker.hostId !== hostId && !sessions.speaker.isHostSilent();
   }
 
-  function askUser(request) {
+  function showPrompt(request) {
     const { peer } = request.link;
     const replacedRequest = promptedRequest;
     promptedRequest = request;
@@ -53,16 +55,16 @@ export function createConsent(context, { isSharing }) {
     }
   }
 
-  function decide(request) {
+  function processRequest(request) {
     const hostId = request.link.peer.id;
     if (isBusyFor(hostId)) {
       if (scheduler.getTimeMs() - request.receivedMs >= BUSY_GRACE_MS) request.link.close('busy');
-      else request.cancelRetry = scheduler.startTimeout(() => decide(request), BUSY_POLL_INTERVAL_MS);
+      else request.cancelRetry = scheduler.startTimeout(() => processRequest(request), BUSY_POLL_INTERVAL_MS);
     } else if (trust.isTrusted(hostId) || sessions.speaker?.hostId === hostId) {
-      dismiss();
-      accept(request);
+      dismissPrompt();
+      acceptRequest(request);
     } else {
-      askUser(request);
+      showPrompt(request);
     }
   }
 
@@ -75,7 +77,7 @@ export function createConsent(context, { isSharing }) {
       request.cancelRetry?.();
       if (promptedRequest === request) takePromptedRequest();
     });
-    decide(request);
+    processRequest(request);
   }
 
   /** An answer that arrives after the dialog has gone is ignored. */
@@ -87,17 +89,17 @@ export function createConsent(context, { isSharing }) {
       request.link.close('declined');
       return;
     }
-    prompt.markWelcome(id);
+    prompt.refundRateLimit(id);
     if (choice === 'always') trust.grant(id, name);
-    accept(request);
+    acceptRequest(request);
   }
 
-  function dismiss() {
+  function dismissPrompt() {
     takePromptedRequest()?.link.close('busy');
   }
 
   links.onRequest('invite', handleInvite);
-  for (const store of [stores.session, stores.prompts]) store.subscribe(() => isSharing() && dismiss());
+  for (const store of [stores.session, stores.prompts]) store.subscribe(() => isSharing() && dismissPrompt());
 
   return { answer };
 }

@@ -131,7 +131,7 @@ export function startSpeakerSession(context, link, invitation) {
     link.close(reason);
     closeReceiver();
     room.close();
-    context.savedDevices.refreshPartner(link, hostStatus.name);
+    context.savedDevices.refreshLinkPeer(link, hostStatus.name);
     if (shouldPublish) publishIdle(context);
   }
 
@@ -139,6 +139,7 @@ export function startSpeakerSession(context, link, invitation) {
     hostId: link.peer.id,
     isHostSilent: () => link.getSilenceMs() > OUTAGE_SILENCE_MS,
     updateRoom: room.update,
+    getOwnSleepRemainingMs: room.sleepTimer.getRemainingMs,
     setOwnSleepRemainingMs: room.setSleepRemainingMs,
     sendFeatureMessage: (message) => link.send('feature', message),
     end,
@@ -150,7 +151,7 @@ export function startSpeakerSession(context, link, invitation) {
     feature: messages.dispatchHostMessage,
   };
   link.listen(handlers, handleLinkClose);
-  context.savedDevices.rememberPartner(link);
+  context.savedDevices.rememberLinkPeer(link);
   // The first status is the answer to the invitation.
   handleRoomChange();
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DatagramType } from '@roomchoir/core/protocol/datagram.js';
+
 import { assertNear, createRooms, getPeer, getRole, getSpeakerSession, trackValues } from '../index.js';
 import { assertNotice, getPrompt, getSaved, startShortSession, waitForRole } from './support.js';
 
@@ -146,4 +148,32 @@ test('requests that the user allows never use up the limit on dialogs', async ()
     await invite(session);
   }
   assert.equal(getPeer(source, speaker).state, 'requested');
+});
+
+test('a speaker that plays for another host is reported as busy, and plays on', async () => {
+  const { house, source, speaker } = await startShortSession();
+  house.network.addFilter(({ fromName, toName }) => [fromName, toName].includes(speaker.name));
+  const otherHost = await house.addRoom('Guest');
+  await house.waitUntil(() => getPeer(otherHost, speaker));
+  await otherHost.commands.inviteSpeaker(speaker.id);
+  await house.run(2.5);
+  assertNotice(otherHost, 'speakerBusy', { name: 'Kitchen' });
+  assert.deepEqual([getSpeakerSession(speaker).hostId, house.isPlaying(speaker)], [source.id, true]);
+});
+
+test('a speaker that restarted just before its invitation keeps its consent through an outage', async () => {
+  const { house, source, speakers } = await createRooms({ speakers: [{}] });
+  const [speaker] = speakers;
+  const isHeartbeat = ({ bytes }) => bytes[1] === DatagramType.heartbeat;
+  const restoreHeartbeats = house.network.addFilter((datagram) => !isHeartbeat(datagram));
+  await speaker.restart();
+  await invite({ house, source, speaker });
+  await speaker.commands.answerConsent('allow');
+  restoreHeartbeats();
+  await house.run(3.5);
+  speaker.wifi.setReachable(false);
+  await house.run(1.5);
+  speaker.wifi.setReachable(true);
+  await house.run(2);
+  assert.deepEqual([getPrompt(speaker, 'consent'), house.isPlaying(speaker)], [null, true]);
 });

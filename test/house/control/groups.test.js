@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { MAX_GROUP_COUNT } from '@roomchoir/core';
 
 import { assertAtLeast, assertNear, assertSilent, getSourceSession } from '../index.js';
-import { assertNotice, getSaved, startShortSession } from './support.js';
+import { assertNotice, getSaved, measureLevel, startShortSession } from './support.js';
 
 const startTwoSpeakers = () => startShortSession({ speakers: [{}, {}] });
 
@@ -88,4 +88,19 @@ test('Identify chimes in that room alone', async () => {
   assertAtLeast(Kitchen.peak, 0.1, "Kitchen's peak");
   assertSilent(Lounge);
   assertSilent(Bedroom);
+});
+
+test("a group that starts while a speaker's dialog is open plays at the group's volume", async () => {
+  const { house, source, speaker } = await startShortSession({ isTrusted: false });
+  await source.commands.updateRoom(speaker.id, { volume: 20 });
+  const groupId = await source.commands.saveGroup('Evening');
+  await source.commands.updateRoom(speaker.id, { volume: 100 });
+  await source.commands.removeSpeaker(speaker.id);
+  await house.run(0.5);
+  await source.commands.inviteSpeaker(speaker.id);
+  await house.waitUntil(() => speaker.getState('prompts').consent);
+  await source.commands.startGroup(groupId);
+  await speaker.commands.answerConsent('allow');
+  await house.run(0.5);
+  assertNear(await measureLevel(house, speaker), 0.04, 0.002, 'level');
 });

@@ -100,3 +100,29 @@ test('a step of the wall clock does not end a timer', async () => {
   const remainingMs = getSpeakerSession(speaker).sleepEndsAt - speaker.ports.clock.getWallTimeMs();
   assertNear(remainingMs, 1_799_000, 1000, 'remainingMs');
 });
+
+test("a source that its own room's timer silenced keeps its capture when the Wi-Fi goes off", async () => {
+  const getRoomId = ({ source }) => source.id;
+  const session = await runTimer({ source: { hasMedia: false }, getRoomId, remainingSeconds: -1 });
+  session.source.wifi.setConnected(false);
+  await runWithoutMusic(session, 33);
+  assert.equal(session.source.capture.isActive(), true);
+});
+
+test('a source that invites a speaker after its timer ends on a lost network again', async () => {
+  const session = await runTimer({ source: { hasMedia: false }, remainingSeconds: -1 });
+  await session.startSharing();
+  session.source.wifi.setConnected(false);
+  await runWithoutMusic(session, 33);
+  assert.equal(session.source.capture.isActive(), false);
+});
+
+test("a speaker's own timer survives a restart of its source", async () => {
+  const { house, source, speaker } = await startShortSession();
+  await speaker.commands.setSleepTimer({ roomId: null, minutes: 30 });
+  const expectedEndsAt = getSpeakerSession(speaker).sleepEndsAt;
+  await source.restart();
+  await source.commands.inviteSpeaker(speaker.id);
+  await house.waitUntil(() => getCard(source, speaker));
+  assertNear(getSpeakerSession(speaker).sleepEndsAt, expectedEndsAt, 1000, 'sleepEndsAt');
+});

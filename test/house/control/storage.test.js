@@ -209,3 +209,37 @@ test('closing writes what was still waiting', async () => {
   await room.restart();
   assert.equal(room.getState('preferences').localVolume, 0);
 });
+
+test('the valid entries of a damaged item survive a start on a full disk', async () => {
+  const house = createHouse();
+  const room = await house.addRoom('Server');
+  const text = JSON.stringify({ version: 1, data: { trustedHosts: { [HOST_ID]: TRUSTED_HOST, [OTHER_ID]: 7 } } });
+  room.storage.items.set('roomchoir.trust', text);
+  room.storage.setFailing(true);
+  await room.restart();
+  room.storage.setFailing(false);
+  await house.run(6);
+  assert.deepEqual(getSaved(room).trustedHosts, { [HOST_ID]: TRUSTED_HOST });
+  assert.equal(room.storage.items.get('roomchoir.trust.damaged'), text);
+});
+
+test('a clone that fails to save its new key tries again', async () => {
+  const house = createHouse();
+  const original = await house.addRoom('Original');
+  await house.run(1);
+  const clone = await house.addRoom('Clone', { secrets: original.secrets.getSnapshot() });
+  for (const room of [original, clone]) room.secrets.setFailing(true);
+  await house.run(3);
+  for (const room of [original, clone]) room.secrets.setFailing(false);
+  await house.run(10);
+  assert.notEqual(clone.getState('identity').id, original.getState('identity').id);
+});
+
+test('Resume still starts when the record of a last speaker is damaged', async () => {
+  const speakersText = JSON.stringify({ version: 1, data: { lastSpeakerIds: [HOST_ID] } });
+  const house = createHouse();
+  const room = await house.addRoom('Server', {
+    storage: { 'roomchoir.speakers': speakersText, 'roomchoir.devices': '{' },
+  });
+  assert.equal(await room.commands.startSharing({ speakerIds: getSaved(room).lastSpeakerIds }), 'started');
+});

@@ -10,7 +10,7 @@ const REOPEN_DELAY_MS = 20;
 const RETRY_DELAY_MS = 400;
 
 /** Keeps one ring and its player open for as long as there is a usage, across resets and failures. */
-export function createRingKeeper({ ports, scheduler }, onChange) {
+export function createRingManager({ ports, scheduler }, onChange) {
   let usage = null;
   let current = null;
   let fadingRing = null;
