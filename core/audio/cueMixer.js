@@ -1,3 +1,4 @@
+import { clamp } from '../clock/statistics.js';
 import { CHANNEL_COUNT } from './format.js';
 import { createPcmRing } from './pcmRing.js';
 
@@ -8,6 +9,8 @@ const PREPARATION_SECONDS = 0.4;
 /** About 4 ms of work in Hermes. A cue with little notice is synthesized in larger slices. */
 const SLICE_FRAMES = 2048;
 const TICK_SECONDS = 0.01;
+/** Four times what Test sync schedules. A host cannot queue more. */
+const MAX_CUE_COUNT = 16;
 
 /** Adds scheduled cues to the music on its way to the output ring, whichever of the two is written first. */
 export function createCueMixer({ ring, timing }) {
@@ -22,8 +25,9 @@ export function createCueMixer({ ring, timing }) {
       for (let cueFrame = Math.max(startFrame, frame); cueFrame < endFrame; cueFrame += 1) {
         const index = (cueFrame - frame) * CHANNEL_COUNT;
         const sample = samples[cueFrame - startFrame];
-        pcm[index] += sample;
-        pcm[index + 1] += sample;
+        // The volume limit is a gain, and holds only for samples within full scale.
+        pcm[index] = clamp(pcm[index] + sample, -1, 1);
+        pcm[index + 1] = clamp(pcm[index + 1] + sample, -1, 1);
       }
     }
     ring.write(frame, pcm);
@@ -75,7 +79,7 @@ export function createCueMixer({ ring, timing }) {
 
   /** `getFrame()` gives the cue's fractional output frame, or null while that is unknown. */
   function scheduleCue(cue, getFrame) {
-    pendingCues.push({ cue, getFrame });
+    if (pendingCues.length + writtenCues.length < MAX_CUE_COUNT) pendingCues.push({ cue, getFrame });
   }
 
   function cancelCues() {

@@ -93,7 +93,8 @@ export function createPlayer({ clock, ring }) {
     const nowUs = clock.getTimeUs();
     const endFrame = renderer.getSustainedEndFrame();
     return {
-      isPlaying: endFrame > 0 && outputClock.toTime(endFrame) > nowUs - PLAYING_HOLD_US,
+      // Music is suppressed only to make room for chirps.
+      isPlaying: isMusicSuppressed || (endFrame > 0 && outputClock.toTime(endFrame) > nowUs - PLAYING_HOLD_US),
       syncErrorUs: renderer.getErrorUs() + outputClock.getUncertaintyUs() + feed.sourceClock.getUncertaintyUs(nowUs),
       ratePpm: renderer.getDriftRate() * 1e6,
     };

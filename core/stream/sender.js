@@ -58,14 +58,7 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
 
   function addSpeaker(id, endpoint) {
     speakersByKeyId.delete(speakers.get(id)?.reportKey.id);
-    const speaker = createSpeakerStream({
-      cipher,
-      id,
-      keyId: keyCount++,
-      endpoint,
-      startTimeUs: clock.getTimeUs(),
-      maxStallMs: clock.maxStallMs,
-    });
+    const speaker = createSpeakerStream({ cipher, id, keyId: keyCount++, endpoint, startTimeUs: clock.getTimeUs() });
     speakers.set(id, speaker);
     speakersByKeyId.set(speaker.reportKey.id, speaker);
     updateEndpoints();
