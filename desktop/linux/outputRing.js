@@ -27,6 +27,14 @@ const PEAK_DECAY_US = 500;
 /** A stream that stands still this long, over this many readings, is on a suspended sink. Bluetooth starts in 2 s. */
 const STANDSTILL_TIMEOUT_US = 3e6;
 const STANDSTILL_READING_COUNT = 20;
+/**
+ * Exactly 125 µs. PulseAudio's timer-driven sinks truncate each chunk's duration to whole microseconds, so chunks of
+ * other lengths make them run fast.
+ */
+const ALIGNMENT_FRAMES = 6;
+
+const alignDown = (frame) => Math.floor(frame / ALIGNMENT_FRAMES) * ALIGNMENT_FRAMES;
+const alignUp = (frame) => Math.ceil(frame / ALIGNMENT_FRAMES) * ALIGNMENT_FRAMES;
 
 /**
  * Opens an output ring whose storage is the sound server's own queue, written at absolute positions. Audio that is
@@ -63,8 +71,8 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
 
   // PipeWire plays nothing past the end of the latest write, so every transfer runs to the end of the ring.
   function sendFrames() {
-    const endFrame = pcmRing.getEndFrame();
-    const startFrame = Math.max(firstUnsentFrame, getFrameAfter(0));
+    const endFrame = alignUp(pcmRing.getEndFrame());
+    const startFrame = alignDown(Math.max(firstUnsentFrame, getFrameAfter(0)));
     for (let frame = startFrame; frame < endFrame; frame += BLOCK_FRAMES) {
       const pcm = block.subarray(0, Math.min(BLOCK_FRAMES, endFrame - frame) * CHANNEL_COUNT);
       pcmRing.read(frame, pcm);
@@ -91,7 +99,7 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
 
     setGain(gain, rampMs) {
       // A ramp whose start arrives late is a step, so it gets twice the margin of other writes.
-      const startFrame = getFrameAfter(peakLatencyUs + 2 * DELIVERY_MARGIN_US);
+      const startFrame = alignUp(getFrameAfter(peakLatencyUs + 2 * DELIVERY_MARGIN_US));
       pcmRing.rampGain(gain, startFrame, Math.round(rampMs * FRAMES_PER_MS));
       scheduleSend(startFrame);
     },
