@@ -27,6 +27,9 @@ function OutputRow({ profile }) {
       ? t('outputs.notMeasured')
       : t('outputs.delay', { delay: formatMs(t, profile.measuredLatencyMs) });
   const offsetText = t('outputs.offset', { offset: formatSignedMs(t, profile.manualOffsetMs) });
+  const lines = [delayText, offsetText];
+  // Shown with the sign of the offset, where plus is earlier.
+  if (profile.tunedDelayUs) lines.push(t('outputs.tuned', { offset: formatSignedMs(t, -profile.tunedDelayUs / 1000) }));
 
   return (
     <>
@@ -34,7 +37,7 @@ function OutputRow({ profile }) {
         icon={getRouteIcon(profile.kind)}
         tone="accent"
         name={name}
-        description={`${delayText}\n${offsetText}`}
+        description={lines.join('\n')}
         actions={[
           { label: t('outputs.edit'), icon: 'create-outline', onPress: () => setOpenDialog('edit') },
           { label: t('common:delete'), icon: 'trash-outline', onPress: () => setOpenDialog('delete') },
