@@ -15,7 +15,7 @@ import {
 } from '../index.js';
 
 const ROOM_COUNT = 3;
-/** A request, and then a lost speaker's place, each last 30 s. */
+/** Outlasts the consent timeout and then the rejoin timeout, 30 s each. */
 const SETTLE_SECONDS = 65;
 const REFUSAL_CODES = ['notConnected', 'wrongRole', 'unknownDevice', 'unreachable'];
 

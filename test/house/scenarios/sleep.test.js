@@ -8,21 +8,17 @@ import {
   assertSteady,
   getRole,
   getSourceSession,
+  ROOM_SELECTORS,
   startMonitoredSession,
 } from '../index.js';
 
 /** The buffer never exceeds this, so an older sample is stale. */
 const MAX_DELAY_MS = 500;
 
-const ROLES = {
-  'the source': ({ source }) => source,
-  'a speaker': ({ speakers }) => speakers[0],
-};
-
 for (const isClockRunning of [true, false]) {
   const clockState = isClockRunning ? 'running' : 'stopped';
 
-  for (const [roleName, selectRoom] of Object.entries(ROLES)) {
+  for (const [roleName, selectRoom] of Object.entries(ROOM_SELECTORS)) {
     test(`${roleName} that sleeps for 20 s, its clock ${clockState}, is in sync within 2 s of waking`, async () => {
       const session = await startMonitoredSession({ speakers: [{}] });
       selectRoom(session).sleep({ seconds: 20, isClockRunning });

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertAtMost, assertNoClicks, assertSteady, IN_SYNC_US, startMonitoredSession } from '../index.js';
+import {
+  assertAtMost,
+  assertNoClicks,
+  assertSteady,
+  IN_SYNC_US,
+  ROOM_SELECTORS,
+  startMonitoredSession,
+} from '../index.js';
 
-const ROLES = {
-  'the source': ({ source }) => source,
-  'a speaker': ({ speakers }) => speakers[0],
-};
-
-for (const [roleName, selectRoom] of Object.entries(ROLES)) {
+for (const [roleName, selectRoom] of Object.entries(ROOM_SELECTORS)) {
   for (const stepHours of [1, -1]) {
     test(`nothing is heard when the wall clock of ${roleName} steps by ${stepHours} h`, async () => {
       const session = await startMonitoredSession();

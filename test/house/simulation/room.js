@@ -1,8 +1,7 @@
+import { createDevice } from '@roomchoir/core';
+
 /** Starts the real device on `machine`, and adds its stores and commands to that object. */
 export async function startRoom(machine) {
-  // Loaded here, so that tests of a single module on bare ports do not depend on the whole core.
-  const { createDevice } = await import('@roomchoir/core');
-
   async function restart() {
     const device = await createDevice(machine.createPorts());
     Object.assign(machine, { device, id: device.stores.identity.getState().id, commands: device.commands });

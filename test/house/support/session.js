@@ -4,6 +4,12 @@ import { getPeer } from './selectors.js';
 const SOURCE_NAME = 'Lounge';
 const SPEAKER_NAMES = ['Kitchen', 'Bedroom', 'Study'];
 
+/** For a test that runs once for each end of a session. */
+export const ROOM_SELECTORS = {
+  'the source': ({ source }) => source,
+  'a speaker': ({ speakers }) => speakers[0],
+};
+
 /** An idle source and idle speakers that have discovered each other. */
 export async function createRooms(options = {}) {
   const house = createHouse(options);
