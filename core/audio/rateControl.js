@@ -2,7 +2,7 @@ import { clamp } from '../clock/statistics.js';
 
 export const MAX_RATE_CORRECTION = 500e-6;
 /** An error is removed over about this long. Any faster, and noise in the clock fits is heard as distortion. */
-const CORRECTION_US = 1.2e6;
+const CORRECTION_US = 2e6;
 /** A quarter of CORRECTION_US damps the loop critically. */
 const SMOOTHING_US = CORRECTION_US / 4;
 

@@ -1,16 +1,20 @@
 import { getMedian } from './statistics.js';
 
-/** Only the lowest sample of each bucket is kept, which bounds memory and the cost of a fit. */
-const BUCKET_US = 500_000;
+/** The samples of each bucket merge into one point. Buckets double in length to bound the cost of a fit. */
+const INITIAL_BUCKET_US = 500_000;
+const MAX_POINT_COUNT = 36;
 /** Long enough to average the network's noise, short enough for a crystal's drift to stay constant. */
 const WINDOW_US = 120e6;
-/** Timestamps taken in JavaScript are no more exact than this. */
-const MIN_EXCESS_US = 20;
+/**
+ * Waking a thread to take a timestamp varies by about this much, so the floor has a soft edge. The plain minimum would
+ * reach deeper into that edge in the direction with more samples. A soft minimum of this width, per sample, does not.
+ */
+const EDGE_US = 30;
 /** Consumer crystals are specified to about 50 ppm each. */
 const DRIFT_PRIOR = 100e-6;
 const MAX_DRIFT = 2000e-6;
-const GRID_POINT_COUNT = 25;
-const GRID_PASS_COUNT = 5;
+const GRID_POINT_COUNT = 17;
+const GRID_PASS_COUNT = 6;
 
 /**
  * Samples of a delay measured between two clocks: `delayUs = floor + direction * drift * timeUs + excess`, where the
@@ -18,60 +22,62 @@ const GRID_PASS_COUNT = 5;
  */
 export function createDelaySeries(direction) {
   const points = [];
+  let bucketUs = INITIAL_BUCKET_US;
 
-  /** Returns whether the sample was kept. `drift` is the current estimate. */
-  function addSample(timeUs, delayUs, drift) {
-    const bucket = Math.floor(timeUs / BUCKET_US);
+  function addPoint(point, drift) {
     const last = points[points.length - 1];
-    if (!last || bucket > last.bucket) {
-      points.push({ bucket, timeUs, delayUs });
-      while (points[0].timeUs < timeUs - WINDOW_US) points.shift();
+    if (!last || Math.floor(point.timeUs / bucketUs) > Math.floor(last.timeUs / bucketUs)) {
+      points.push(point);
       return true;
     }
-    if (bucket < last.bucket || delayUs - last.delayUs >= direction * drift * (timeUs - last.timeUs)) return false;
-    last.timeUs = timeUs;
-    last.delayUs = delayUs;
-    return true;
+    const excessUs = point.delayUs - last.delayUs - direction * drift * (point.timeUs - last.timeUs);
+    if (excessUs < 0) {
+      last.timeUs = point.timeUs;
+      last.delayUs = point.delayUs;
+    }
+    last.delayUs -= EDGE_US * Math.log1p(Math.exp(-Math.abs(excessUs) / EDGE_US));
+    last.sampleCount += point.sampleCount;
+    return excessUs < 0;
+  }
+
+  /** Returns whether the sample is the lowest of its bucket. `drift` is the current estimate. */
+  function addSample(timeUs, delayUs, drift) {
+    const isLowest = addPoint({ timeUs, delayUs, sampleCount: 1 }, drift);
+    while (points[0].timeUs < timeUs - WINDOW_US) points.shift();
+    if (points.length > MAX_POINT_COUNT) {
+      bucketUs *= 2;
+      points.splice(0).forEach((point) => addPoint(point, drift));
+    }
+    return isLowest;
   }
 
   return { direction, points, addSample };
 }
 
-function getLowerHull(points) {
-  const hull = [];
-  for (const point of points) {
-    while (hull.length >= 2) {
-      const first = hull[hull.length - 2];
-      const second = hull[hull.length - 1];
-      const isConvex =
-        (second.delayUs - first.delayUs) * (point.timeUs - first.timeUs) <
-        (point.delayUs - first.delayUs) * (second.timeUs - first.timeUs);
-      if (isConvex) break;
-      hull.pop();
-    }
-    hull.push(point);
-  }
-  return hull;
-}
-
 function summarizeSeries({ direction, points }, previousDrift) {
-  const hull = getLowerHull(points);
+  const sampleCount = points.reduce((sum, point) => sum + point.sampleCount, 0);
+  const centerUs = points.reduce((sum, point) => sum + point.timeUs * (point.sampleCount / sampleCount), 0);
+  const getHeightsUs = (drift) => points.map((point) => point.delayUs - direction * drift * (point.timeUs - centerUs));
 
-  /** The height at `timeUs` of the highest line of that drift that stays under every sample. */
-  function getFloorUs(drift, timeUs) {
-    let floorUs = Infinity;
-    for (let index = 0; index < hull.length; index += 1) {
-      const heightUs = hull[index].delayUs - direction * drift * (hull[index].timeUs - timeUs);
-      if (heightUs < floorUs) floorUs = heightUs;
+  /** The soft minimum of the samples about a line of that drift, at `centerUs`. */
+  function getCenterFloorUs(drift) {
+    const heightsUs = getHeightsUs(drift);
+    const lowestUs = Math.min.apply(null, heightsUs);
+    let weightSum = 0;
+    for (let index = 0; index < heightsUs.length; index += 1) {
+      weightSum += Math.exp((lowestUs - heightsUs[index]) / EDGE_US);
     }
-    return floorUs;
+    return lowestUs - EDGE_US * Math.log(weightSum / sampleCount);
   }
 
-  const centerUs = points.reduce((sum, point) => sum + point.timeUs, 0) / points.length;
-  const heightsUs = points.map((point) => point.delayUs - direction * previousDrift * (point.timeUs - centerUs));
-  const meanExcessUs = (getMedian(heightsUs) - getFloorUs(previousDrift, centerUs)) / Math.LN2;
+  const heightsUs = getHeightsUs(previousDrift);
+  const meanExcessUs = (getMedian(heightsUs) - Math.min(...heightsUs)) / Math.LN2;
   // With an exponential excess, the lowest of n samples lies 1/n of the mean above the true floor.
-  return { getFloorUs, centerUs, floorErrorUs: Math.max(meanExcessUs, MIN_EXCESS_US) / points.length };
+  const floorErrorUs = Math.max(meanExcessUs, EDGE_US) / points.length;
+  return {
+    getLogLikelihood: (drift) => getCenterFloorUs(drift) / floorErrorUs,
+    getFloorUs: (drift, timeUs) => getCenterFloorUs(drift) + direction * drift * (timeUs - centerUs),
+  };
 }
 
 /** The mean of the distribution whose log density is `getLogDensity`, found on a grid that narrows at each pass. */
@@ -111,10 +117,7 @@ export function fitDelayFloors(seriesList, timeUs, previousDrift) {
   const summaries = seriesList.map((series) => summarizeSeries(series, previousDrift));
   const hasTrend = seriesList.every((series) => series.points.length > 3);
   const getLogDensity = (drift) =>
-    summaries.reduce(
-      (sum, { getFloorUs, centerUs, floorErrorUs }) => sum + getFloorUs(drift, centerUs) / floorErrorUs,
-      -0.5 * (drift / DRIFT_PRIOR) ** 2,
-    );
+    summaries.reduce((sum, summary) => sum + summary.getLogLikelihood(drift), -0.5 * (drift / DRIFT_PRIOR) ** 2);
   const drift = hasTrend ? findMeanDrift(getLogDensity) : previousDrift;
   return { drift, floorsUs: summaries.map((summary) => summary.getFloorUs(drift, timeUs)) };
 }

@@ -1,8 +1,11 @@
 import { createDelaySeries, fitDelayFloors } from './delayFloor.js';
 
-const REFIT_INTERVAL_US = 500_000;
-/** Until the fit is this old, every better sample moves it at once. */
-const SETTLING_US = 1.5e6;
+const REFIT_INTERVAL_US = 1e6;
+/** With this few points, every better sample moves the fit at once. */
+const SETTLING_POINT_COUNT = 4;
+/** A first fit that may be off by more than this, an audible echo, waits a little for better samples. */
+const MAX_LOCK_MARGIN_US = 5000;
+const LOCK_TIMEOUT_US = 120_000;
 /** A sample that contradicts the fit by more than this means that a clock has stepped, as it does in sleep. */
 const STEP_TOLERANCE_US = 2000;
 /** How fast the fit is assumed to go wrong while no sample arrives. */
@@ -25,7 +28,8 @@ export function createSourceClock({ onRestart }) {
   let downlink = createDelaySeries(-1);
   let fit = null;
   let drift = 0;
-  let lockTimeUs = 0;
+  let firstFitTimeUs = 0;
+  let isLocked = false;
 
   const getOffsetUs = (localTimeUs) => fit.offsetUs + drift * (localTimeUs - fit.timeUs);
 
@@ -36,7 +40,7 @@ export function createSourceClock({ onRestart }) {
   function updateFit(timeUs) {
     const result = fitDelayFloors([uplink, downlink], timeUs, drift);
     const [uplinkFloorUs, downlinkFloorUs] = result.floorsUs;
-    if (!fit) lockTimeUs = timeUs;
+    if (!fit) firstFitTimeUs = timeUs;
     drift = result.drift;
     fit = { timeUs, offsetUs: (uplinkFloorUs - downlinkFloorUs) / 2, marginUs: (uplinkFloorUs + downlinkFloorUs) / 2 };
   }
@@ -45,6 +49,7 @@ export function createSourceClock({ onRestart }) {
     uplink = createDelaySeries(1);
     downlink = createDelaySeries(-1);
     fit = null;
+    isLocked = false;
     onRestart();
   }
 
@@ -53,17 +58,18 @@ export function createSourceClock({ onRestart }) {
       const transitUs = delayUs - series.direction * getOffsetUs(localTimeUs);
       if (transitUs < -getUncertaintyUs(localTimeUs) - STEP_TOLERANCE_US) return restartFit();
     }
-    const wasKept = series.addSample(localTimeUs, delayUs, drift);
+    const isLowest = series.addSample(localTimeUs, delayUs, drift);
     if (uplink.points.length === 0 || downlink.points.length === 0) return;
-    const isSettling = !fit || localTimeUs - lockTimeUs < SETTLING_US;
-    if (isSettling ? wasKept : localTimeUs - fit.timeUs >= REFIT_INTERVAL_US) updateFit(localTimeUs);
+    const isSettling = Math.min(uplink.points.length, downlink.points.length) <= SETTLING_POINT_COUNT;
+    if (isSettling ? isLowest : localTimeUs - fit.timeUs >= REFIT_INTERVAL_US) updateFit(localTimeUs);
+    isLocked ||= fit.marginUs < MAX_LOCK_MARGIN_US || localTimeUs - firstFitTimeUs > LOCK_TIMEOUT_US;
   }
 
   return {
     addUplinkSample: (localSendUs, sourceReceiveUs) => addSample(uplink, localSendUs, sourceReceiveUs - localSendUs),
     addDownlinkSample: (sourceSendUs, localReceiveUs) =>
       addSample(downlink, localReceiveUs, localReceiveUs - sourceSendUs),
-    isLocked: () => fit !== null,
+    isLocked: () => isLocked,
     toSourceTime: (localTimeUs) => localTimeUs + getOffsetUs(localTimeUs),
     toLocalTime: (sourceTimeUs) => fit.timeUs + (sourceTimeUs - fit.offsetUs - fit.timeUs) / (1 + drift),
     getDriftPpm: () => drift * 1e6,
