@@ -103,7 +103,9 @@ export function createMusicRenderer({ sampleRate, timing, shape, mixer }) {
     return stepTimeUs === null ? Infinity : Math.floor(timing.toFrame(stepTimeUs)) + 1 - frame;
   }
 
-  const isTailWritable = () => writer.getEndFrame() - fadeFrames >= timing.getFirstWritableFrame();
+  /** The frames until the fade that ends the run can no longer be replaced. */
+  const countSlackFrames = () => writer.getEndFrame() - fadeFrames - timing.getFirstWritableFrame();
+  const isTailWritable = () => countSlackFrames() >= 0;
 
   function extendRun(feed) {
     const { jitterBuffer } = feed;
@@ -147,6 +149,7 @@ export function createMusicRenderer({ sampleRate, timing, shape, mixer }) {
     render,
     stopRun,
     requestJump,
+    countSlackFrames,
     getSustainedEndFrame: writer.getSustainedEndFrame,
     getErrorUs: () => (position === null ? 0 : Math.abs(errorUs)),
     getDriftRate: () => driftRate,

@@ -112,6 +112,7 @@ export function createPlayer({ clock, ring }) {
     cancelCues: mixer.cancelCues,
     getStatus,
     isReady: outputClock.isLocked,
+    getSlackUs: () => (renderer.countSlackFrames() * 1e6) / sampleRate,
     getAdvanceUs: () => advanceUs,
     getLeadMs: () => (ringLeadUs + advanceUs) / 1000,
   };

@@ -1,6 +1,7 @@
 import { createSourceClock } from '../clock/sourceClock.js';
 import { isBeyondRecovery } from './bufferControl.js';
 import { AUDIO_TYPE, BEACON_TYPE, openDatagram, readCounter, readKeyId, readType } from './datagram.js';
+import { createDatagramBatcher } from './datagramBatcher.js';
 import { importKey } from './grant.js';
 import { createLossTracker, MIN_REQUEST_INTERVAL_US } from './lossTracker.js';
 import { createReplayWindow } from './replayWindow.js';
@@ -20,15 +21,17 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
   const { clock, cipher, socket } = ports;
   const reportKey = importKey(cipher, grant.reportKey);
   const sourceClock = createSourceClock({ onRestart: handleClockStep });
-  const room = createRoom({ clock, sourceClock });
+  const room = createRoom(sourceClock);
   const reporter = createReporter({ clock, reportKey, sourceClock, send: sendToSource });
   const replayWindow = createReplayWindow();
   const losses = createLossTracker();
+  const batcher = createDatagramBatcher({ getSlackUs, processBatch });
   const audioKeys = new Map();
   let newestAudioKeyId = 0;
   let endpoints = [endpoint];
   let isClosed = false;
   let hasReceived = false;
+  let hasUnrenderedAudio = false;
   let lastDatagramUs = clock.getTimeUs();
   let lastAudioUs = -Infinity;
   let lastSoundUs = -Infinity;
@@ -91,12 +94,14 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
     const hadMissing = losses.hasMissing();
     const index = losses.toIndex(prefix.chunkId);
     const couldHaveBeenLost = losses.recordChunk(index, chunk.captureTimeUs) && losses.isLossy();
-    room.addChunk(index, chunk, couldHaveBeenLost ? reporter.getTypicalRoundTripUs() + MIN_REQUEST_INTERVAL_US : 0);
+    // Counting the time of a resend grows the buffer before the first loss falls into a stall, instead of after it.
+    const resendUs = couldHaveBeenLost ? reporter.getTypicalRoundTripUs() + MIN_REQUEST_INTERVAL_US : 0;
+    room.addChunk(index, chunk, receiveTimeUs + resendUs);
     lastAudioUs = receiveTimeUs;
     firstMissUs = Infinity;
     if (!hadMissing && losses.hasMissing()) sendReportIfDue();
     // The second half of a packet follows the first at once.
-    if (prefix.chunkId % 2 === 1 || hadMissing) room.renderMusic();
+    if (prefix.chunkId % 2 === 1 || hadMissing) hasUnrenderedAudio = true;
   }
 
   function handleBeacon({ prefix, answers }, receiveTimeUs) {
@@ -107,7 +112,7 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
     lastMissUs = receiveTimeUs;
   }
 
-  function handleDatagram(bytes, senderEndpoint, receiveTimeUs) {
+  function processDatagram({ bytes, receiveTimeUs }) {
     const type = readType(bytes);
     const key = audioKeys.get(readKeyId(bytes));
     const counter = readCounter(bytes);
@@ -121,6 +126,22 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
       if (type === AUDIO_TYPE) handleAudio(message, receiveTimeUs);
       else handleBeacon(message, receiveTimeUs);
     });
+  }
+
+  /** Audio that an asynchronous cipher opens later is rendered by the player's next tick. */
+  function processBatch(batch) {
+    batch.forEach(processDatagram);
+    if (hasUnrenderedAudio) room.renderMusic();
+    hasUnrenderedAudio = false;
+  }
+
+  function getSlackUs() {
+    return losses.isLossy() ? 0 : room.getSlackUs() - (clock.maxStallMs ?? 0) * 1000;
+  }
+
+  function tick() {
+    batcher.flushIfDue(clock.getTimeUs());
+    sendReportIfDue();
   }
 
   function getState(status, nowUs) {
@@ -153,8 +174,8 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
 
   updateGrant(grant);
   return {
-    tick: sendReportIfDue,
-    handleDatagram,
+    tick,
+    handleDatagram: (bytes, senderEndpoint, receiveTimeUs) => batcher.addDatagram(bytes, receiveTimeUs),
     setPlayer: room.setPlayer,
     updateGrant,
     setEndpoint,

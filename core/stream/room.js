@@ -7,7 +7,7 @@ const NEED_PERIOD_US = 500_000;
 const UNSYNCHRONIZED_STATUS = { isPlaying: false, syncErrorUs: 0, ratePpm: 0 };
 
 /** One room's end of the stream, the same on a speaker and on the source: chunks in, a player fed, a status out. */
-export function createRoom({ clock, sourceClock }) {
+export function createRoom(sourceClock) {
   const jitterBuffer = createJitterBuffer();
   const timeline = createBufferTimeline();
   const feed = { jitterBuffer, timeline, sourceClock };
@@ -30,12 +30,10 @@ export function createRoom({ clock, sourceClock }) {
     if (ageUs > worstAgeUs) worstAgeUs = ageUs;
   }
 
-  /** `resendAllowanceUs` grows the buffer before the first loss falls into a stall, instead of after it. */
-  function addChunk(index, chunk, resendAllowanceUs = 0) {
+  function addChunk(index, chunk, arrivalTimeUs) {
     jitterBuffer.addChunk(index, chunk);
     if (chunk.wasHeld || !sourceClock.isLocked()) return;
-    const nowUs = clock.getTimeUs();
-    recordAge(sourceClock.toSourceTime(nowUs) - chunk.captureTimeUs + resendAllowanceUs, nowUs);
+    recordAge(sourceClock.toSourceTime(arrivalTimeUs) - chunk.captureTimeUs, arrivalTimeUs);
   }
 
   /** A chunk must arrive this long before it sounds: the output's lead, and the fade that ends the previous write. */
@@ -89,6 +87,7 @@ export function createRoom({ clock, sourceClock }) {
     /** The greatest age at which a chunk can still be played in full. */
     getMaxAgeUs: (nowUs) => timeline.getBufferUs(sourceClock.toSourceTime(nowUs)) - getNoticeUs(),
     getLevel,
+    getSlackUs: () => player?.getSlackUs() ?? 0,
     renderMusic: () => player?.renderMusic(),
     stopMusic: () => player?.stopMusic(),
   };

@@ -20,7 +20,7 @@ const KEY_ROTATION_TIMEOUT_US = 2e6;
 /** The source's end of one session's stream. `onGrant(speakerId, grant)` hands over a grant with a new audio key. */
 export function createStreamSender({ ports, bufferMode, onGrant }) {
   const { clock, cipher } = ports;
-  const localRoom = createRoom({ clock, sourceClock: IDENTITY_CLOCK });
+  const localRoom = createRoom(IDENTITY_CLOCK);
   const { timeline } = localRoom;
   const bufferControl = createBufferControl({
     timeline,
@@ -46,7 +46,7 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
 
   function handleChunk(chunk, half) {
     transmitter.sendChunk(chunk, half);
-    localRoom.addChunk(localChunkCount++, chunk);
+    localRoom.addChunk(localChunkCount++, chunk, clock.getTimeUs());
     if (half === 1) localRoom.renderMusic();
   }
 
