@@ -32,8 +32,13 @@ const STANDSTILL_READING_COUNT = 20;
  * other lengths make them run fast.
  */
 const ALIGNMENT_FRAMES = 6;
+/**
+ * The server mixes each queued transfer in a pass of its own, and many short ones from several streams add up to
+ * hundreds of ppm on those sinks. A transfer that starts on this grid replaces the short ones before it.
+ */
+const GRID_FRAMES = 50 * FRAMES_PER_MS;
 
-const alignDown = (frame) => Math.floor(frame / ALIGNMENT_FRAMES) * ALIGNMENT_FRAMES;
+const alignDown = (frame, gridFrames) => Math.floor(frame / gridFrames) * gridFrames;
 const alignUp = (frame) => Math.ceil(frame / ALIGNMENT_FRAMES) * ALIGNMENT_FRAMES;
 
 /**
@@ -72,7 +77,11 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
   // PipeWire plays nothing past the end of the latest write, so every transfer runs to the end of the ring.
   function sendFrames() {
     const endFrame = alignUp(pcmRing.getEndFrame());
-    const startFrame = alignDown(Math.max(firstUnsentFrame, getFrameAfter(0)));
+    const gridFrame = alignDown(firstUnsentFrame, GRID_FRAMES);
+    const isGridFrameWritable = gridFrame >= getFrameAfter(peakLatencyUs + DELIVERY_MARGIN_US);
+    const startFrame = isGridFrameWritable
+      ? gridFrame
+      : alignDown(Math.max(firstUnsentFrame, getFrameAfter(0)), ALIGNMENT_FRAMES);
     for (let frame = startFrame; frame < endFrame; frame += BLOCK_FRAMES) {
       const pcm = block.subarray(0, Math.min(BLOCK_FRAMES, endFrame - frame) * CHANNEL_COUNT);
       pcmRing.read(frame, pcm);
