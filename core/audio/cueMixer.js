@@ -8,7 +8,8 @@ const MUSIC_HISTORY_SECONDS = 4;
 const PREPARATION_SECONDS = 0.4;
 /** About 4 ms of work in Hermes. A cue with little notice is synthesized in larger slices. */
 const SLICE_FRAMES = 2048;
-const TICK_SECONDS = 0.01;
+/** A speaker's tick. */
+const TICK_SECONDS = 0.025;
 /** Four times what Test sync schedules. A host cannot queue more. */
 const MAX_CUE_COUNT = 16;
 
@@ -40,8 +41,8 @@ export function createCueMixer({ ring, timing }) {
 
   function synthesizeSlice(entry, noticeFrames) {
     const { cue, samples, startFrame, exactFrame, synthesizedCount } = entry;
-    // Half the remaining ticks are kept in reserve, because ticks can be late.
-    const tickCount = Math.max(1, Math.floor(noticeFrames / (2 * TICK_SECONDS * sampleRate)));
+    // The last tick is kept in reserve, because ticks can be late.
+    const tickCount = Math.max(1, Math.floor(noticeFrames / (TICK_SECONDS * sampleRate)) - 1);
     const sliceFrames = Math.max(SLICE_FRAMES, Math.ceil((samples.length - synthesizedCount) / tickCount));
     entry.synthesizedCount = Math.min(samples.length, synthesizedCount + sliceFrames);
     for (let index = synthesizedCount; index < entry.synthesizedCount; index += 1) {

@@ -4,7 +4,7 @@ import { createCueMixer } from './cueMixer.js';
 import { createMusicRenderer } from './musicRenderer.js';
 import { createToneFilter } from './tone.js';
 
-/** Just under five ticks, so that a tick that is slightly early still reads. */
+/** Just under 50 ms, so that a tick that is slightly early still reads. */
 const TIMESTAMP_INTERVAL_US = 45_000;
 /** Spans one concealed gap and the start of the next run, so that neither changes what the screens say. */
 const PLAYING_HOLD_US = 300_000;

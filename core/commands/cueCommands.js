@@ -7,7 +7,7 @@ const TICK_COUNT = 4;
 const TICK_INTERVAL_US = 500_000;
 const FIRST_TICK_DELAY_US = 1_000_000;
 /** What the player needs to mix a cue in, beyond the output's lead. */
-const CUE_NOTICE_MS = 100;
+const CUE_NOTICE_MS = 250;
 
 /** Test sync and Identify. A repeated tap is ignored while the cue sounds, since two at once would be twice as loud. */
 export function createCueCommands(context) {

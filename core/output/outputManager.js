@@ -3,6 +3,9 @@ import { createRingManager, GAIN_RAMP_MS } from './ringManager.js';
 import { createRouteMonitor } from './routeMonitor.js';
 import { convertVolumeToGain } from './volume.js';
 
+/** A source may have a packet to release at each tick, while a speaker's work is driven by its datagrams. */
+const TICK_INTERVALS_MS = { source: 10, speaker: 25 };
+
 /** Decides whether this device's output is open, paused and how loud, and connects the live stream to its player. */
 export function createOutputManager(context) {
   const { ports, stores, scheduler } = context;
@@ -52,13 +55,11 @@ export function createOutputManager(context) {
 
   function updateLeases() {
     const usages = [...leases].map((lease) => lease.usage);
-    ringManager.setUsage(usages.includes('source') ? 'source' : (usages[0] ?? null));
-    if (leases.size > 0) {
-      removeTickListener ??= scheduler.addTickListener(tick);
-    } else {
-      removeTickListener?.();
-      removeTickListener = null;
-    }
+    const usage = usages.includes('source') ? 'source' : (usages[0] ?? null);
+    ringManager.setUsage(usage);
+    const removePreviousListener = removeTickListener;
+    removeTickListener = usage && scheduler.addTickListener(tick, TICK_INTERVALS_MS[usage]);
+    removePreviousListener?.();
     routeMonitor.setOutputInUse(leases.size > 0);
     update();
   }

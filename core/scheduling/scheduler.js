@@ -19,7 +19,7 @@ export function createScheduler(clock) {
 
   function getRequiredIntervalMs() {
     if (isClosed) return null;
-    if (tickListeners.length > 0) return FAST_TICK_MS;
+    if (tickListeners.length > 0) return Math.min(...tickListeners.map((listener) => listener.intervalMs));
     return timers.size > 0 ? SLOW_TICK_MS : null;
   }
 
@@ -67,8 +67,9 @@ export function createScheduler(clock) {
     };
   }
 
-  function addTickListener(callback) {
-    const listener = { callback };
+  /** Calls `callback` at every tick, and has ticks come at least every `intervalMs`. */
+  function addTickListener(callback, intervalMs = FAST_TICK_MS) {
+    const listener = { callback, intervalMs };
     tickListeners = [...tickListeners, listener];
     updateTickRate();
     return () => {

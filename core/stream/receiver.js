@@ -99,7 +99,6 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
     room.addChunk(index, chunk, receiveTimeUs + resendUs);
     lastAudioUs = receiveTimeUs;
     firstMissUs = Infinity;
-    if (!hadMissing && losses.hasMissing()) sendReportIfDue();
     // The second half of a packet follows the first at once.
     if (prefix.chunkId % 2 === 1 || hadMissing) hasUnrenderedAudio = true;
   }
@@ -131,6 +130,7 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
   /** Audio that an asynchronous cipher opens later is rendered by the player's next tick. */
   function processBatch(batch) {
     batch.forEach(processDatagram);
+    if (losses.hasMissing()) sendReportIfDue();
     if (hasUnrenderedAudio) room.renderMusic();
     hasUnrenderedAudio = false;
   }
@@ -156,10 +156,11 @@ export function createStreamReceiver({ ports, grant, endpoint }) {
     const nowUs = clock.getTimeUs();
     const status = nowUs - lastDatagramUs < SILENCE_TIMEOUT_US ? getStatus(nowUs) : null;
     const bufferMs = room.getBufferMs(nowUs);
-    const level = status?.isPlaying ? room.getLevel(nowUs) : 0;
+    const dueLevel = room.getLevel(nowUs);
+    const level = status?.isPlaying ? dueLevel : 0;
     if (level > 0) lastSoundUs = nowUs;
     const hasWeakNetwork = status !== null && isBeyondRecovery(status);
-    const stats = createRoomStats(status, { bufferMs, hasWeakNetwork, hasSlowOutput: false });
+    const stats = createRoomStats(status, { bufferMs, isSoundDue: dueLevel > 0, hasWeakNetwork, hasSlowOutput: false });
     return { level, bufferMs, state: getState(status, nowUs), room: stats };
   }
 

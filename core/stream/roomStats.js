@@ -9,9 +9,9 @@ export const SILENCE_TIMEOUT_US = 600_000;
 const roundToStep = (value, step) => Math.round(value / step) * step + 0;
 const roundToTenth = (value) => Math.round(value * 10) / 10 + 0;
 
-function getHealth(status, hasWeakNetwork) {
+function getHealth(status, hasWeakNetwork, isSoundDue) {
   if (status.isAudioBlocked || (hasWeakNetwork && !status.isPlaying)) return 'red';
-  if (!status.isSynchronized) return 'unknown';
+  if (!status.isSynchronized || (isSoundDue && !status.isPlaying)) return 'unknown';
   if (status.syncErrorUs < GREEN_LIMIT_US) return 'green';
   return status.syncErrorUs < AMBER_LIMIT_US ? 'amber' : 'red';
 }
@@ -24,10 +24,10 @@ function getProblem(status, hasWeakNetwork, hasSlowOutput) {
 }
 
 /** Turns a room's status, or null for a room that is away, into the figures that the screens show. */
-export function createRoomStats(status, { bufferMs, hasWeakNetwork, hasSlowOutput }) {
+export function createRoomStats(status, { bufferMs, isSoundDue, hasWeakNetwork, hasSlowOutput }) {
   const isMeasured = status !== null && status.isSynchronized;
   return {
-    health: status ? getHealth(status, hasWeakNetwork) : 'unknown',
+    health: status ? getHealth(status, hasWeakNetwork, isSoundDue) : 'unknown',
     problem: status ? getProblem(status, hasWeakNetwork, hasSlowOutput) : 'noReports',
     syncErrorUs: isMeasured ? roundToStep(status.syncErrorUs, 10) : null,
     clockOffsetUs: isMeasured ? roundToStep(status.clockOffsetUs, 1) : null,

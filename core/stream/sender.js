@@ -142,13 +142,19 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
     const nowUs = clock.getTimeUs();
     const bufferMs = localRoom.getBufferMs(nowUs);
     const slowRoomId = bufferControl.getSlowRoomId();
+    const level = localRoom.getLevel(nowUs);
     const byId = {};
     for (const { id, status } of getRooms(nowUs)) {
       const hasWeakNetwork = id !== LOCAL_ROOM_ID && bufferControl.isUnrecoverable(id, nowUs);
-      byId[id] = createRoomStats(status, { bufferMs, hasWeakNetwork, hasSlowOutput: id === slowRoomId });
+      byId[id] = createRoomStats(status, {
+        bufferMs,
+        isSoundDue: level > 0,
+        hasWeakNetwork,
+        hasSlowOutput: id === slowRoomId,
+      });
       byId[id].isPlaying = status !== null && status.isPlaying;
     }
-    return { level: localRoom.getLevel(nowUs), bufferMs, slowRoomId: byId[slowRoomId] ? slowRoomId : null, byId };
+    return { level, bufferMs, slowRoomId: byId[slowRoomId] ? slowRoomId : null, byId };
   }
 
   function setPlayer(nextPlayer) {
