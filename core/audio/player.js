@@ -4,8 +4,6 @@ import { createCueMixer } from './cueMixer.js';
 import { createMusicRenderer } from './musicRenderer.js';
 import { createToneFilter } from './tone.js';
 
-/** Just under 50 ms, so that a tick that is slightly early still reads. */
-const TIMESTAMP_INTERVAL_US = 45_000;
 /** Spans one concealed gap and the start of the next run, so that neither changes what the screens say. */
 const PLAYING_HOLD_US = 300_000;
 
@@ -54,7 +52,7 @@ export function createPlayer({ clock, ring }) {
       const timestamp = ring.readTimestamp();
       if (timestamp) outputClock.addTimestamp(timestamp);
       ringLeadUs = ring.getLeadMs() * 1000;
-      nextTimestampUs = nowUs + TIMESTAMP_INTERVAL_US;
+      nextTimestampUs = nowUs + outputClock.getReadingIntervalUs();
     }
     renderMusic();
     if (outputClock.isLocked()) mixer.tick();

@@ -1,8 +1,11 @@
 import { getMedian } from './statistics.js';
 
 const LOCK_READING_COUNT = 3;
-/** A minute of readings at one every 50 ms. */
-const MAX_READING_COUNT = 1200;
+const WINDOW_US = 60e6;
+/** Just under 50 ms, or 100 ms while the timestamps jitter by less than the limit. */
+const READING_INTERVAL_US = 45_000;
+const STEADY_READING_INTERVAL_US = 95_000;
+const MAX_STEADY_JITTER_US = 50;
 /** With fewer readings than this, each one refits the line from the median. */
 const SETTLING_READING_COUNT = 60;
 const REFIT_READING_COUNT = 10;
@@ -25,6 +28,7 @@ export function createOutputClock(sampleRate) {
   let priorDrift = 0;
   let noiseUs = MIN_NOISE_US;
   let unfittedCount = 0;
+  let isSteady = false;
 
   const getOffsetUs = (nominalUs) => line.offsetUs + line.drift * (nominalUs - line.nominalUs);
   const getResidualUs = (reading) => reading.offsetUs - getOffsetUs(reading.nominalUs);
@@ -70,6 +74,7 @@ export function createOutputClock(sampleRate) {
     const differencesUs = residualsUs.map((residualUs, index) => residualUs - (residualsUs[index - 1] ?? 0));
     const jitterUs = Math.max(MIN_NOISE_US, getSpreadUs(differencesUs, 0));
     noiseUs = Math.max(MIN_NOISE_US, getSpreadUs(residualsUs, 0));
+    isSteady = !isSettling && jitterUs < MAX_STEADY_JITTER_US;
     for (let pass = isSettling ? SETTLING_ITERATION_COUNT : 1; pass > 0; pass -= 1) improveLine(jitterUs);
   }
 
@@ -95,7 +100,8 @@ export function createOutputClock(sampleRate) {
     const nominalUs = frame * frameUs;
     if (readings.length > 0 && nominalUs <= readings[readings.length - 1].nominalUs) return;
     const reading = { nominalUs, offsetUs: timeUs - nominalUs };
-    if (readings.push(reading) > MAX_READING_COUNT) readings.shift();
+    readings.push(reading);
+    while (readings.length > SETTLING_READING_COUNT && readings[0].nominalUs < nominalUs - WINDOW_US) readings.shift();
     if (readings.length > LOCK_READING_COUNT) detectStep(reading);
     updateLine();
   }
@@ -110,6 +116,7 @@ export function createOutputClock(sampleRate) {
     addTimestamp,
     getUncertaintyUs,
     isLocked: () => readings.length >= LOCK_READING_COUNT,
+    getReadingIntervalUs: () => (isSteady && outliers.length === 0 ? STEADY_READING_INTERVAL_US : READING_INTERVAL_US),
     getNoiseUs: () => noiseUs,
     toTime: (frame) => frame * frameUs + getOffsetUs(frame * frameUs),
     toFrame: (timeUs) => (line.nominalUs + (timeUs - line.offsetUs - line.nominalUs) / (1 + line.drift)) / frameUs,

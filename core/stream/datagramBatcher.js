@@ -3,7 +3,7 @@ import { readCounter } from './datagram.js';
 /** Work in a batch this long costs a quarter less CPU time, because caches go cold between wake-ups. */
 const MAX_HOLD_US = 45_000;
 /** Datagrams are held only while this much audio, more than a tick, is written ahead of the output's lead. */
-const RESERVE_US = 35_000;
+const RESERVE_US = 30_000;
 /** Audio arrives every 10 ms. A longer pause than this is a stall of the network or of this thread. */
 const STALL_US = 25_000;
 /** After a stall, the whole buffer is needed again for this long. */

@@ -6,10 +6,10 @@ const PING_INTERVAL_US = 1e6;
 const STARTUP_PING_INTERVAL_US = 200_000;
 const PING_STARTUP_US = 5e6;
 const ROUND_TRIP_SAMPLE_COUNT = 8;
-/** 20 reports a second while the clock fit has little history, then 10. Each is just under a whole number of ticks. */
+/** 20 reports a second while the clock fit has little history, then 10. */
 const STARTUP_REPORT_INTERVAL_US = 45_000;
 const REPORT_INTERVAL_US = 95_000;
-const REPORT_STARTUP_US = 30e6;
+const REPORT_STARTUP_US = 20e6;
 /** Send times are kept for this many reports, over a second's worth at any rate. */
 const SENT_CAPACITY = 128;
 const REPORT_NUMBER_MASK = 0xffff;

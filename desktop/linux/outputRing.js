@@ -22,7 +22,7 @@ const BUFFER = {
 /** Allows for a write's way to the server's audio thread on a loaded machine. */
 const DELIVERY_MARGIN_US = 8000;
 const LEAD_STEP_MS = 5;
-/** At 20 readings a second, a peak in the latency is forgotten at 10 ms a second. */
+/** At 10 to 20 readings a second, a peak in the latency is forgotten at 5 to 10 ms a second. */
 const PEAK_DECAY_US = 500;
 /** A stream that stands still this long, over this many readings, is on a suspended sink. Bluetooth starts in 2 s. */
 const STANDSTILL_TIMEOUT_US = 3e6;
