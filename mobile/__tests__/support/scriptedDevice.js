@@ -1,5 +1,5 @@
+import { createStores } from '@roomchoir/core/stores/createStores';
 import { act } from '@testing-library/react-native';
-import { createStore } from 'zustand';
 
 import { BUILTIN_ROUTE, SELF_ID } from './builders';
 
@@ -15,38 +15,15 @@ const DEFAULT_CAPABILITIES = {
   canOpenSystemSettings: true,
 };
 
-const DEFAULT_STATES = {
-  identity: { id: SELF_ID, name: 'Pixel 8', platform: 'android', appVersion: '1.0.0', port: 47800 },
-  settings: { language: 'en', theme: 'dark', bufferMode: 'adaptive', startOnBoot: false, updatedAt: 0 },
-  preferences: {
-    hasSeenIntro: true,
-    keepReady: false,
-    allowRemote: false,
-    sourcePlaysAlong: true,
-    localVolume: 100,
-    volumeLimit: 100,
-    outputDeviceId: null,
-  },
-  network: { isConnected: true, name: 'Home network', canRequestName: false, addresses: ['192.168.1.10'] },
-  system: {},
-  peers: { byId: {} },
-  session: { role: 'idle', source: null, speaker: null },
-  stats: { level: 0, bufferMs: null, slowRoomId: null, byId: {} },
-  output: { route: BUILTIN_ROUTE, devices: [], droppedRoute: null, pauseReason: null },
-  prompts: { consent: null, takeover: null, yieldRequest: null },
-  notices: { latest: null },
-  saved: {
-    devices: {},
-    trustedHosts: {},
-    routeProfiles: {},
-    speakerConfigs: {},
-    groups: {},
-    lastSpeakerIds: [],
-    revokedHosts: {},
-    deletedRoutes: {},
-  },
-  measurement: { state: 'idle', latencyMs: null, failure: null },
-  tuning: { state: 'idle', progress: 0, currentRoomId: null, rooms: [], canUndo: false, failure: null },
+const DEVICE_INFO = { platform: 'android', appVersion: '1.0.0', modelName: 'Pixel 8', systemLanguage: 'en' };
+
+/** How a device that has started, is on Wi-Fi and has shown its intro differs from the stores' initial state. */
+const STARTED_STATES = {
+  identity: { id: SELF_ID, port: 47800 },
+  settings: { theme: 'dark' },
+  preferences: { hasSeenIntro: true },
+  network: { isConnected: true, name: 'Home network', addresses: ['192.168.1.10'] },
+  output: { route: BUILTIN_ROUTE },
 };
 
 const COMMAND_NAMES = `
@@ -61,9 +38,8 @@ const COMMAND_NAMES = `
 
 /** A device whose stores the test sets and whose commands only record their calls. */
 export function createScriptedDevice({ capabilities, ...states } = {}) {
-  const stores = Object.fromEntries(
-    Object.entries(DEFAULT_STATES).map(([name, state]) => [name, createStore(() => ({ ...state, ...states[name] }))]),
-  );
+  const stores = createStores(DEVICE_INFO);
+  for (const [name, store] of Object.entries(stores)) store.setState({ ...STARTED_STATES[name], ...states[name] });
   const commands = Object.fromEntries(COMMAND_NAMES.map((name) => [name, jest.fn(async () => undefined)]));
   commands.getSyncHistory.mockResolvedValue([]);
 
