@@ -38,13 +38,13 @@ export function createSavedDevices({ stores, getWallTimeMs }) {
     storeDevice({ id, name, alias, platform, address, port, hasPlayed, lastSeenAt: getWallTimeMs(), ...changes });
   }
 
-  function rememberLinkPeer(link) {
-    remember({ ...link.peer, ...link.getEndpoint() }, { hasPlayed: true });
+  function rememberLinkPeer(link, name) {
+    remember({ ...link.peer, ...link.getEndpoint(), name }, { hasPlayed: true });
   }
 
-  /** A peer's endpoint or name may have changed since it joined. */
-  function refreshLinkPeer(link, name) {
-    update(link.peer.id, { ...link.getEndpoint(), name });
+  /** A peer's endpoint may have changed since it joined. */
+  function refreshEndpoint(link) {
+    update(link.peer.id, link.getEndpoint());
   }
 
   function forget(id) {
@@ -74,5 +74,5 @@ export function createSavedDevices({ stores, getWallTimeMs }) {
 
   pruneLastSpeakers();
 
-  return { update, remember, rememberLinkPeer, refreshLinkPeer, forget, getRoomConfig, saveRoomConfig };
+  return { update, remember, rememberLinkPeer, refreshEndpoint, forget, getRoomConfig, saveRoomConfig };
 }

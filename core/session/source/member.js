@@ -50,9 +50,10 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
       link.send('grant', sender.addSpeaker(id, link.getEndpoint()));
       // A sleep timer has run on while the dialog was open.
       if (getHostStatus().sleepRemainingMs !== null) sendHostStatus();
-      savedDevices.rememberLinkPeer(link);
+      savedDevices.rememberLinkPeer(link, status.name);
       onJoin();
     }
+    savedDevices.update(id, { name: status.name });
     savedDevices.saveRoomConfig(id, status);
     onChange();
   }
@@ -125,7 +126,7 @@ export function inviteMember(context, { id, sender, getHostStatus, onJoin, onCha
     cancelConnect?.();
     replacedLink?.close(reason);
     link?.close(reason);
-    if (status) savedDevices.refreshLinkPeer(link, status.name);
+    if (status) savedDevices.refreshEndpoint(link);
   }
 
   if (!peerTable.isResponsive(id)) presence.startSearch(id);

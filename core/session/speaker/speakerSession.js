@@ -85,6 +85,7 @@ export function startSpeakerSession(context, link, invitation) {
 
   function handleHostStatus(status) {
     hostStatus = status;
+    context.savedDevices.update(link.peer.id, { name: status.name });
     hostSleepTimer.setRemainingMs(status.sleepRemainingMs);
     room.applyGain();
     publish();
@@ -131,7 +132,7 @@ export function startSpeakerSession(context, link, invitation) {
     link.close(reason);
     closeReceiver();
     room.close();
-    context.savedDevices.refreshLinkPeer(link, hostStatus.name);
+    context.savedDevices.refreshEndpoint(link);
     if (shouldPublish) publishIdle(context);
   }
 
@@ -151,7 +152,7 @@ export function startSpeakerSession(context, link, invitation) {
     feature: messages.dispatchHostMessage,
   };
   link.listen(handlers, handleLinkClose);
-  context.savedDevices.rememberLinkPeer(link);
+  context.savedDevices.rememberLinkPeer(link, hostStatus.name);
   // The first status is the answer to the invitation.
   handleRoomChange();
 }

@@ -109,6 +109,15 @@ test('new names reach both ends of a session', async () => {
   assert.deepEqual([getSpeakerSession(speaker).hostName, getCard(source, speaker).name], ['Den', 'Pantry']);
 });
 
+test('a name that changes during a session is saved by the other device', async () => {
+  const { house, source, speaker } = await startShortSession();
+  await source.commands.renameSelf('Den');
+  await speaker.commands.renameSelf('Pantry');
+  await house.run(0.3);
+  assert.equal(getSaved(speaker).devices[source.id].name, 'Den');
+  assert.equal(getSaved(source).devices[speaker.id].name, 'Pantry');
+});
+
 test('a steady session updates only the stats store, at most four times a second', async () => {
   const { house, rooms } = await startShortSession({ settleSeconds: 2 });
   const trackers = rooms.flatMap((room) =>
