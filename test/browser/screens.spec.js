@@ -124,6 +124,13 @@ test.describe('accessible in both themes, with nothing cut off in German at 320 
     await auditSheet(t('home:menu.title'), t('home:menu.groups.label'), t('extras:groups.save'));
   });
 
+  test('the stereo pair’s pickers with a name of 40 characters', async ({ startTour }) => {
+    const { phone, kitchen, livingRoom, startSession, auditSheet } = await startTour();
+    await livingRoom.runCommand('renameSelf', 'Mamas Handy oben im Raum neben dem Kamin');
+    await startSession(phone, [kitchen, livingRoom]);
+    await auditSheet(t('home:menu.title'), t('home:menu.stereoPair.label'));
+  });
+
   test('the source’s banners', async ({ startTour }) => {
     const { phone, kitchen, startSession, auditState } = await startTour();
     await startSession(phone, [kitchen]);

@@ -39,6 +39,12 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.tile + 2,
       backgroundColor: colors.field,
     },
-    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.tile },
+    segment: {
+      flexGrow: 1,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.sm,
+      borderRadius: RADIUS.tile,
+    },
     selected: { backgroundColor: colors.selected },
   });
