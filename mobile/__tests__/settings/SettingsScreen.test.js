@@ -63,6 +63,15 @@ test('a computer has no rows for boot and battery', async () => {
   expect(screen.queryByText(/on boot|Battery/)).toBeNull();
 });
 
+test.each([
+  ['android', 1],
+  ['linux', 0],
+])('Privacy on %s has %i rows about the location permission', async (platform, expectedRowCount) => {
+  await renderSettings({ identity: { platform } });
+  await pressButton(/Privacy/);
+  expect(screen.queryAllByText('Your location is not read')).toHaveLength(expectedRowCount);
+});
+
 test('a device that cannot be the source has no source settings', async () => {
   await renderSettings({ capabilities: { canCapture: false } });
   expect(screen.queryByText(/Buffer mode|remote control/)).toBeNull();

@@ -19,12 +19,11 @@ const EMBLEM_PATHS = {
   lock: 'M-9-3H9a4 4 0 0 1 4 4v12a4 4 0 0 1-4 4H-9a4 4 0 0 1-4-4V1a4 4 0 0 1 4-4zM-7-3v-6a7 7 0 0 1 14 0v6M0 5v4',
 };
 
-/** The source comes first. */
-const ROOMS = [
-  { x: 76, y: 198, devicePath: PHONE_PATH },
+const PHONE_ROOM = { x: 76, y: 198, devicePath: PHONE_PATH };
+const LAPTOP_ROOM = { x: 76, y: 126, devicePath: LAPTOP_PATH };
+const SPEAKER_ROOMS = [
   { x: 184, y: 126, devicePath: PHONE_PATH },
   { x: 184, y: 198, devicePath: SPEAKER_PATH },
-  { x: 76, y: 126, devicePath: LAPTOP_PATH },
 ];
 
 function Room({ x, y, devicePath, tone }) {
@@ -50,8 +49,12 @@ function Room({ x, y, devicePath, tone }) {
 }
 
 /** A house in cross-section, with the source and up to three speakers sounding. */
-export function HouseScene({ width, speakerCount, emblem }) {
+export function HouseScene({ width, speakerCount, emblem, isSourceComputer = false }) {
   const { colors } = useTheme();
+  // The source comes first.
+  const rooms = isSourceComputer
+    ? [LAPTOP_ROOM, ...SPEAKER_ROOMS, PHONE_ROOM]
+    : [PHONE_ROOM, ...SPEAKER_ROOMS, LAPTOP_ROOM];
   const getSpeakerTone = (roomIndex) => (roomIndex <= speakerCount ? 'brand' : 'neutral');
 
   return (
@@ -64,7 +67,7 @@ export function HouseScene({ width, speakerCount, emblem }) {
       <G fill="none" strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
         <Path d={ROOF_PATH} stroke={colors.brand} strokeWidth={8} />
         <Path d={EMBLEM_PATHS[emblem]} transform="translate(130 60)" stroke={colors.text} />
-        {ROOMS.map((room, roomIndex) => (
+        {rooms.map((room, roomIndex) => (
           <Room key={roomIndex} tone={roomIndex === 0 ? 'accent' : getSpeakerTone(roomIndex)} {...room} />
         ))}
       </G>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../contexts/DeviceContext';
 import { useDeviceStore } from '../../hooks/useDeviceStore';
+import { useIsComputer } from '../../hooks/useIsComputer';
 import { useLayout } from '../../hooks/useLayout';
 import { useRunCommand } from '../../hooks/useRunCommand';
 import { SPACING } from '../../theme';
@@ -17,13 +18,16 @@ export function StartCard() {
   const runCommand = useRunCommand();
   const { isWide, isNarrow } = useLayout();
   const { canCapture, captureUnsupportedReason, isReadyOnlyWhileOpen } = useDevice().capabilities;
+  const isComputer = useIsComputer();
   const isConnected = useDeviceStore('network', (network) => network.isConnected);
   const peerCount = useDeviceStore('peers', countPresentPeers);
 
   return (
     <Card>
       <View style={isWide ? styles.stacked : styles.sideBySide}>
-        {!isNarrow && <HouseScene width={isWide ? 220 : 112} speakerCount={peerCount} emblem="note" />}
+        {!isNarrow && (
+          <HouseScene width={isWide ? 220 : 112} speakerCount={peerCount} emblem="note" isSourceComputer={isComputer} />
+        )}
         <View style={[styles.texts, !isWide && styles.growing]}>
           <Text variant="title" isCentered={isWide}>
             {canCapture ? t('start.title') : t('speakerOnly.title')}
