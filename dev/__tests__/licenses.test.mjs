@@ -12,6 +12,6 @@ for (const workspace of ['core', 'mobile', 'desktop']) {
     const missingNames = findDirectDependencies(path.join(ROOT_DIRECTORY, workspace))
       .map((directory) => readManifest(directory).name)
       .filter((name) => !packages.some((entry) => entry.name === name));
-    assert.deepEqual(missingNames, [], `Missing ${missingNames.join(', ')}. Run: node dev/licenses/main.mjs`);
+    assert.deepEqual(missingNames, [], `Missing ${missingNames.join(', ')}. Run: npm run licenses`);
   });
 }
