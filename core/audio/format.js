@@ -2,7 +2,7 @@ export const SAMPLE_RATE = 48_000;
 export const CHANNEL_COUNT = 2;
 export const FRAME_US = 1e6 / SAMPLE_RATE;
 
-/** The spec's AudioPacket. */
+/** Audio is captured and numbered in packets of 10 ms. */
 export const PACKET_FRAMES = 480;
 export const PACKET_US = 10_000;
 

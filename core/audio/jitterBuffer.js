@@ -13,6 +13,7 @@ export function createJitterBuffer() {
   const sampleBytes = new Uint8Array(samples.buffer);
   const slots = Array.from({ length: CHUNK_CAPACITY }, () => ({ index: NaN, timeUs: NaN, frameUs: NaN, segment: 0 }));
   let newestIndex = -1;
+  let addedCount = 0;
 
   function getChunk(index) {
     const slot = slots[index & SLOT_MASK];
@@ -28,6 +29,7 @@ export function createJitterBuffer() {
     slot.segment = segment;
     sampleBytes.set(pcmBytes, (index & SLOT_MASK) * CHUNK_BYTES);
     if (index > newestIndex) newestIndex = index;
+    addedCount += 1;
   }
 
   function dropChunks() {
@@ -77,6 +79,7 @@ export function createJitterBuffer() {
     getPeak,
     findChunk,
     readFrames,
+    getAddedCount: () => addedCount,
     getChunkAt: (position) => getChunk(Math.floor(position / CHUNK_FRAMES)),
     getRunStart: (chunk) => findRunEdge(chunk, -1) * CHUNK_FRAMES,
     getRunEnd: (chunk) => (findRunEdge(chunk, 1) + 1) * CHUNK_FRAMES,

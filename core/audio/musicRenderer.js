@@ -28,6 +28,8 @@ export function createMusicRenderer({ sampleRate, timing, shape, mixer }) {
   let driftRate = 0;
   let errorUs = 0;
   let isJumpRequested = false;
+  // The jitter buffer's count of added chunks when the run last reached the end of its audio.
+  let exhaustedCount = -1;
 
   function toCaptureTime(feed, frame) {
     const sourceTimeUs = timing.toSourceTime(frame);
@@ -124,12 +126,14 @@ export function createMusicRenderer({ sampleRate, timing, shape, mixer }) {
     const clockRate = measureClockRate(feed, chunk, endFrame);
     rate = computeNextRate({ rate, clockRate, errorUs, durationUs: (frameCount * 1e6) / sampleRate });
     renderBlock(feed, frameCount);
+    exhaustedCount = frameCount === Math.floor(availableFrames) ? jitterBuffer.getAddedCount() : -1;
     // The thread may have stalled while it rendered, and overwriting a fade that has begun would click.
     if (isTailWritable()) writer.appendBlock(frameCount);
     else position = null;
   }
 
   function render(feed) {
+    if (position !== null && !isJumpRequested && feed.jitterBuffer.getAddedCount() === exhaustedCount) return;
     if (position !== null && !(isTailWritable() && feed.jitterBuffer.getChunkAt(position))) position = null;
     if (position === null) startRun(feed);
     if (position !== null) extendRun(feed);

@@ -1,3 +1,4 @@
+import { PACKET_US } from '../audio/format.js';
 import { createPacketizer } from '../audio/packetizer.js';
 import { IDENTITY_CLOCK } from '../clock/sourceClock.js';
 import { createBufferControl } from './bufferControl.js';
@@ -12,8 +13,8 @@ import { createTransmitter } from './transmitter.js';
 
 export const LOCAL_ROOM_ID = 'local';
 
-/** Just under ten ticks. */
-const BEACON_INTERVAL_US = 95_000;
+/** Just over ten packets, so that a tick sends the beacon only while no audio flows. */
+const BEACON_INTERVAL_US = 105_000;
 /** A new audio key is used once every present speaker has confirmed it, or after this long. */
 const KEY_ROTATION_TIMEOUT_US = 2e6;
 
@@ -47,7 +48,10 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
   function handleChunk(chunk, half) {
     transmitter.sendChunk(chunk, half);
     localRoom.addChunk(localChunkCount++, chunk, clock.getTimeUs());
-    if (half === 1) localRoom.renderMusic();
+    if (half === 0) return;
+    // A beacon that follows audio at once costs the speakers no wake-up of its own.
+    if (clock.getTimeUs() >= nextBeaconUs - PACKET_US) updateSession(clock.getTimeUs());
+    localRoom.renderMusic();
   }
 
   function updateEndpoints() {
@@ -127,15 +131,18 @@ export function createStreamSender({ ports, bufferMode, onGrant }) {
     if (nowUs >= rotationDeadlineUs || [...speakers.values()].every(isReady)) audioKeys = [audioKeys[1]];
   }
 
-  function tick() {
-    const nowUs = clock.getTimeUs();
-    packetizer.tick(nowUs);
-    if (nowUs < nextBeaconUs) return;
+  function updateSession(nowUs) {
     nextBeaconUs = nowUs + BEACON_INTERVAL_US;
     if (audioKeys.length > 1) completeKeyRotation(nowUs);
     const rooms = getRooms(nowUs).filter((room) => room.status);
     bufferControl.update({ rooms, emittedEndUs: packetizer.getEmittedEndUs(), nowUs });
     if (speakers.size > 0) sendBeacon();
+  }
+
+  function tick() {
+    const nowUs = clock.getTimeUs();
+    packetizer.tick(nowUs);
+    if (nowUs >= nextBeaconUs) updateSession(nowUs);
   }
 
   function getStats() {
