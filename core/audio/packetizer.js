@@ -1,6 +1,7 @@
 import { createCaptureRate } from '../clock/captureRate.js';
 import { CHANNEL_COUNT, CHUNK_BYTES, CHUNK_SAMPLES, CHUNK_US, FRAME_US, PACKET_FRAMES, PACKET_US } from './format.js';
 import { createSampleQueue } from './sampleQueue.js';
+import { createSpliceTracker } from './spliceTracker.js';
 
 const PACKET_SAMPLES = PACKET_FRAMES * CHANNEL_COUNT;
 /** Input that is later than this has had a gap. Players that write to a pipe jitter by tens of milliseconds. */
@@ -42,12 +43,14 @@ function createExcessDetector({ limitUs, windowUs }) {
 export function createPacketizer({ clock, onChunk }) {
   const queue = createSampleQueue();
   const captureRate = createCaptureRate();
+  const splices = createSpliceTracker();
   const detectBacklog = createExcessDetector(BACKLOG);
   const detectDeficit = createExcessDetector(DEFICIT);
   let headTimeUs = -Infinity;
   let emittedEndUs = -Infinity;
   let anchorTimeUs = -Infinity;
   let pacedUntilUs = -Infinity;
+  let pushedSampleCount = 0;
   let segment = 0;
   let suspectedGap = null;
 
@@ -80,9 +83,20 @@ export function createPacketizer({ clock, onChunk }) {
     onChunk({ pcmBytes, captureTimeUs, captureDrift, segment, wasHeld: captureTimeUs < anchorTimeUs }, half);
   }
 
+  /** Starts a segment at a splice within the next packet, and returns whether there was one. */
+  function skipToSplice(nowUs) {
+    const headPosition = pushedSampleCount - queue.getLength();
+    const splicePosition = splices.takeSpliceBefore(headPosition + PACKET_SAMPLES);
+    if (splicePosition === null) return false;
+    const skippedPcm = queue.shift(Math.max(0, splicePosition - headPosition));
+    startSegment(headTimeUs + toDurationUs(skippedPcm.length), nowUs);
+    return true;
+  }
+
   function emitDuePackets(nowUs) {
     if (suspectedGap && nowUs >= suspectedGap.deadlineUs) confirmGap(suspectedGap, nowUs);
     while (!suspectedGap && queue.getLength() >= PACKET_SAMPLES && headTimeUs <= nowUs + PACKET_US) {
+      if (skipToSplice(nowUs)) continue;
       emitChunk(0);
       emitChunk(1);
     }
@@ -111,12 +125,15 @@ export function createPacketizer({ clock, onChunk }) {
     const endUs = hasTimestamp ? timeUs + durationUs : nowUs;
     if (!suspectedGap) checkContinuity(timeUs ?? nowUs - Math.min(durationUs, PACKET_US), hasTimestamp, nowUs);
     queue.push(pcm);
+    pushedSampleCount += pcm.length;
 
     const tailTimeUs = getTailTimeUs();
     const pauseUs = Math.max(0, tailTimeUs - nowUs - MAX_QUEUED_US);
     if (endUs - tailTimeUs < PIPE_GAP_US / 2) suspectedGap = null;
     if (pauseUs > 0) pacedUntilUs = nowUs + PACING_TIMEOUT_US;
-    if (nowUs >= pacedUntilUs) captureRate.addBlock(durationUs, endUs, tailTimeUs);
+    const isPaced = nowUs < pacedUntilUs;
+    if (!isPaced) captureRate.addBlock(durationUs, endUs, tailTimeUs);
+    if (!hasTimestamp) splices.addBlock({ endPosition: pushedSampleCount, durationUs, isPaced }, nowUs);
     emitDuePackets(nowUs);
     return Math.ceil(pauseUs / 1000);
   }

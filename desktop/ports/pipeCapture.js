@@ -7,8 +7,8 @@ import { detectEncodedFormat } from './encodedAudio.js';
 export const STANDARD_INPUT = '-';
 
 const FRAME_BYTES = 4;
-/** 20 ms of audio: a small read keeps the back-pressure on a fast writer even. */
-const READ_BYTES = 3840;
+/** What a pipe holds. The core recognizes a pipe that overflowed by the length of one read. */
+const READ_BYTES = 65_536;
 const REOPEN_INTERVAL_MS = 500;
 const DECODE_ADVICE =
   'Decode it into a pipe: ffmpeg -i FILE -f s16le -ar 48000 -ac 2 - | npm run desktop -- --input - --share NAME';
