@@ -56,7 +56,6 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
   });
   const pcmRing = createPcmRing(CAPACITY_FRAMES);
   const block = new Float32Array(BLOCK_FRAMES * CHANNEL_COUNT);
-  let firstUnsentFrame = Infinity;
   let peakLatencyUs = DEVICE_LATENCY_MS * 1000;
   let standstill = { frame: undefined, sinceUs: clock.getTimeUs(), readingCount: 0 };
 
@@ -75,7 +74,9 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
   }
 
   // PipeWire plays nothing past the end of the latest write, so every transfer runs to the end of the ring.
-  function sendFrames() {
+  // It is never deferred: a transfer that arrives late cuts into a fade, and clicks.
+  function sendFrames(firstUnsentFrame) {
+    if (!stream.isReady()) return;
     const endFrame = alignUp(pcmRing.getEndFrame());
     const gridFrame = alignDown(firstUnsentFrame, GRID_FRAMES);
     const isGridFrameWritable = gridFrame >= getFrameAfter(peakLatencyUs + DELIVERY_MARGIN_US);
@@ -87,30 +88,24 @@ export async function openOutputRing({ serverState, sinkName, onFailure }) {
       pcmRing.read(frame, pcm);
       libpulse.pa_stream_write(stream.handle, pcm, pcm.byteLength, null, frame * FRAME_BYTES, SEEK_ABSOLUTE);
     }
-    firstUnsentFrame = Infinity;
     if (endFrame - startFrame <= BLOCK_FRAMES) stream.flush();
     else stream.dispatch();
-  }
-
-  /** Merges the writes of one tick into one transfer. */
-  function scheduleSend(frame) {
-    if (firstUnsentFrame === Infinity) process.nextTick(() => stream.isReady() && sendFrames());
-    firstUnsentFrame = Math.min(firstUnsentFrame, frame);
   }
 
   return {
     sampleRate: SAMPLE_RATE,
 
     write(frame, pcm) {
-      scheduleSend(Math.min(frame, pcmRing.getEndFrame()));
+      const firstUnsentFrame = Math.min(frame, pcmRing.getEndFrame());
       pcmRing.write(frame, pcm);
+      sendFrames(firstUnsentFrame);
     },
 
     setGain(gain, rampMs) {
       // A ramp whose start arrives late is a step, so it gets twice the margin of other writes.
       const startFrame = alignUp(getFrameAfter(peakLatencyUs + 2 * DELIVERY_MARGIN_US));
       pcmRing.rampGain(gain, startFrame, Math.round(rampMs * FRAMES_PER_MS));
-      scheduleSend(startFrame);
+      sendFrames(startFrame);
     },
 
     readTimestamp() {
