@@ -21,6 +21,8 @@ const MIN_NETWORK_MARGIN_MS = 60;
 const GROWTH_DELAY_US = 600_000;
 /** A room reports its worst need of the last second, so one event is ignored for this long after it grew the buffer. */
 const GROWTH_HOLDOFF_US = 1.2e6;
+/** Cold code and the handshakes stall the start of a session once, which says nothing about the rest of it. */
+const STARTUP_HOLDOFF_US = 3e6;
 const UNRECOVERABLE_HOLD_US = 3e6;
 /** Above this loss, the resend budget runs out. */
 const MAX_RECOVERABLE_LOSS_PERCENT = 30;
@@ -50,7 +52,7 @@ export function createBufferControl({ timeline, bufferMode, startTimeUs, maxStal
   let cleanSinceUs = startTimeUs;
   let pendingNeeds = new Map();
   let growthDueUs = Infinity;
-  let holdoffUntilUs = -Infinity;
+  let holdoffUntilUs = startTimeUs + STARTUP_HOLDOFF_US;
   let slowRoomId = null;
   timeline.addChange({ startUs: startTimeUs, fromMs: targetMs, toMs: targetMs, durationSeconds: 0 });
 

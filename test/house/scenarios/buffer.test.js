@@ -125,3 +125,10 @@ test('audio that never arrives is concealed with a fade', async () => {
   assert.deepEqual(sound.rooms.Kitchen.eventKinds, ['glitch']);
   assertNoClicks(sound);
 });
+
+test('a stall of the source as its session starts does not grow the buffer', async () => {
+  const { house, source } = await startMonitoredSession({ speakers: [{}], settleSeconds: 0.3 });
+  source.stall(120);
+  await house.run(6);
+  assert.equal(getBufferMs(source), 120);
+});
